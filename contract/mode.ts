@@ -1,0 +1,3 @@
+export const MODES = ['mosquito', 'tick'] as const;
+
+export type Mode = (typeof MODES)[number];

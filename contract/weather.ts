@@ -1,0 +1,44 @@
+import { z } from 'zod';
+
+import { latitudeSchema, longitudeSchema, roundPoint, type Point } from './point';
+
+function isTimeZone(timeZone: string): boolean {
+  try {
+    new Intl.DateTimeFormat('en-US', { timeZone });
+    return true;
+  } catch {
+    return false;
+  }
+}
+
+export const timeZoneSchema = z.string().refine(isTimeZone, 'Not an IANA time zone');
+
+/** Covers the hour that starts at `time`; `precipMm` is what falls in that hour. */
+const weatherHourSchema = z.object({
+  time: z.iso.datetime(),
+  tempC: z.number(),
+  rhPct: z.number(),
+  windKmh: z.number(),
+  precipMm: z.number(),
+});
+
+/** `date` is on the place's calendar. */
+const weatherDaySchema = z.object({ date: z.iso.date(), tMaxC: z.number(), tMinC: z.number(), precipSumMm: z.number() });
+
+export const weatherSnapshotSchema = z.object({
+  fetchedAt: z.iso.datetime(),
+  lat: latitudeSchema,
+  lon: longitudeSchema,
+  timeZone: timeZoneSchema,
+  hourly: z.array(weatherHourSchema).min(1),
+  daily: z.array(weatherDaySchema),
+});
+
+export type WeatherHour = z.infer<typeof weatherHourSchema>;
+export type WeatherDay = z.infer<typeof weatherDaySchema>;
+export type WeatherSnapshot = z.infer<typeof weatherSnapshotSchema>;
+
+/** Weather is asked for on a 0.05° grid, about 5 km, so that a request never points at a house. */
+export function weatherPointOf(point: Point): Point {
+  return roundPoint(point, 20);
+}

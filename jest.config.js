@@ -1,0 +1,29 @@
+const aliases = {
+  '^@/(.*)$': '<rootDir>/src/$1',
+  '^@(assets|dev|test)/(.*)$': '<rootDir>/$1/$2',
+};
+const shippedAsEsm = ['d3-', 'react-native', '@react-native', 'expo', '@expo', 'standard-navigation'];
+const transformIgnorePatterns = [`/node_modules/(?!${shippedAsEsm.join('|')})`, '/node_modules/@react-native/babel-preset/'];
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    {
+      displayName: 'node',
+      roots: ['<rootDir>/test'],
+      testMatch: ['**/*.test.ts'],
+      transform: { '\\.[jt]sx?$': ['babel-jest', { caller: { name: 'metro', bundler: 'metro', platform: 'web', isServer: true } }] },
+      moduleNameMapper: aliases,
+      transformIgnorePatterns,
+    },
+    {
+      displayName: 'phone',
+      preset: 'jest-expo',
+      roots: ['<rootDir>/test'],
+      testMatch: ['**/*.test.tsx'],
+      setupFilesAfterEnv: ['<rootDir>/test/support/nativeModules.ts'],
+      moduleNameMapper: aliases,
+      transformIgnorePatterns,
+    },
+  ],
+};
