@@ -1,0 +1,61 @@
+import { DAY_MS, HOUR_MS, MINUTE_MS, type CalendarDate } from './calendar';
+import { memoise } from './memoise';
+
+const NARROWING_SPANS = [7 * DAY_MS, DAY_MS, HOUR_MS];
+/** Every zone changes its clock on a quarter hour. */
+const CHANGE_STEP_MS = 15 * MINUTE_MS;
+
+const floorTo = (instant: number, span: number) => Math.floor(instant / span) * span;
+
+const offsetReaderOf = memoise((timeZone: string) => {
+  const clock = new Intl.DateTimeFormat('en-US', {
+    timeZone,
+    hour12: false,
+    year: 'numeric',
+    month: 'numeric',
+    day: 'numeric',
+    hour: 'numeric',
+    minute: 'numeric',
+  });
+  return memoise((instant: number) => {
+    const [month = NaN, day, year = NaN, hour = NaN, minute] = clock.format(instant).split(/\D+/).map(Number);
+    // Some engines write midnight as 24:00.
+    return Date.UTC(year, month - 1, day, hour % 24, minute) - instant;
+  });
+});
+
+/**
+ * Intl is very slow on Hermes, so it is asked only about the two ends of a week.
+ * Where they differ the clock has changed, and the search narrows to the day and the hour.
+ */
+function offsetAt(timeZone: string, instant: number): number {
+  const readOffset = offsetReaderOf(timeZone);
+  for (const span of NARROWING_SPANS) {
+    const start = floorTo(instant, span);
+    const offset = readOffset(start);
+    if (offset === readOffset(start + span)) return offset;
+  }
+  return readOffset(floorTo(instant, CHANGE_STEP_MS));
+}
+
+/** A date whose UTC fields read as the place's clock does. */
+function wallClock(timeZone: string, at: Date): Date {
+  return new Date(at.getTime() + offsetAt(timeZone, at.getTime()));
+}
+
+/** The date that the place's clock shows at that instant. */
+export function placeDateAt(timeZone: string, at: Date): CalendarDate {
+  return wallClock(timeZone, at).toISOString().slice(0, 10);
+}
+
+/** The hour, 0 to 23, that the place's clock shows at that instant. */
+export function placeHourAt(timeZone: string, at: Date): number {
+  return wallClock(timeZone, at).getUTCHours();
+}
+
+/** The instant at which the place's clock shows that date and hour. */
+export function placeTimeOn(timeZone: string, date: CalendarDate, hour: number): Date {
+  const wall = Date.parse(date) + hour * HOUR_MS;
+  const nearby = wall - offsetAt(timeZone, wall);
+  return new Date(wall - offsetAt(timeZone, nearby));
+}
