@@ -6,11 +6,26 @@ import type { RiskInput } from './estimate';
 import { weekOutlook, type Outlook } from './outlook';
 import { indexWeather } from './weatherIndex';
 
+const OUTING_HOURS = 3;
+
 export type OutingDay = Record<Mode, Outlook> & {
   date: CalendarDate;
   /** Of the daylight still to come, for both animals together. */
   calmestHours: ScoredSpan | 'steady' | 'noDaylight';
 };
+
+/** A curve's calmest stretch is often a single hour, which is too short for a walk, so this looks for the lowest three in a row. */
+function calmestOf(daylight: ScoredSpan[]): OutingDay['calmestHours'] {
+  if (daylight.length === 0) return 'noDaylight';
+  if (!findStretches(daylight)) return 'steady';
+
+  const starts = daylight.slice(0, Math.max(1, daylight.length - OUTING_HOURS + 1));
+  const windows = starts.map((first, index) => {
+    const hours = daylight.slice(index, index + OUTING_HOURS);
+    return { from: first.from, to: (hours.at(-1) ?? first).to, score: hours.reduce((sum, { score }) => sum + score, 0) / hours.length };
+  });
+  return windows.reduce((calmest, window) => (window.score < calmest.score ? window : calmest));
+}
 
 /** The week at one place, in both modes. */
 export function outingDays(inputs: Record<Mode, RiskInput>): OutingDay[] {
@@ -24,8 +39,7 @@ export function outingDays(inputs: Record<Mode, RiskInput>): OutingDay[] {
     const daylight = mosquito.curve
       .map((hour, index) => ({ ...hour, score: (hour.score + (tick.curve[index] ?? hour).score) / 2 }))
       .filter(({ from, to }) => to > at && sun.isUp(from) && sun.isUp(to));
-    const calmestHours = daylight.length === 0 ? 'noDaylight' : (findStretches(daylight)?.calmest ?? 'steady');
-    return { date: mosquito.date, mosquito, tick, calmestHours };
+    return { date: mosquito.date, mosquito, tick, calmestHours: calmestOf(daylight) };
   });
 }
 
