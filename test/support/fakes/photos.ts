@@ -1,7 +1,8 @@
 import type { Photos, PickOutcome } from '@/shared/services/photos';
 
 /** A green JPEG of 8 × 8 pixels, in base64. */
-export const TINY_PHOTO = '/9j/2wBDAKCgoKCqoLTIyLT6//D/+v//////////////////////////////////////////////////////////////////2wBDAaCgoKCqoLTIyLT6//D/+v//////////////////////////////////////////////////////////////////wgARCAAIAAgDASIAAhEBAxEB/8QAFQABAQAAAAAAAAAAAAAAAAAAAAL/xAAUAQEAAAAAAAAAAAAAAAAAAAAC/9oADAMBAAIQAxAAAACAR//EABQQAQAAAAAAAAAAAAAAAAAAAAD/2gAIAQEAAT8Af//EABQRAQAAAAAAAAAAAAAAAAAAAAD/2gAIAQIBAT8Af//EABQRAQAAAAAAAAAAAAAAAAAAAAD/2gAIAQMBAT8Af//Z';
+export const TINY_PHOTO =
+  '/9j/2wBDAKCgoKCqoLTIyLT6//D/+v//////////////////////////////////////////////////////////////////2wBDAaCgoKCqoLTIyLT6//D/+v//////////////////////////////////////////////////////////////////wgARCAAIAAgDASIAAhEBAxEB/8QAFQABAQAAAAAAAAAAAAAAAAAAAAL/xAAUAQEAAAAAAAAAAAAAAAAAAAAC/9oADAMBAAIQAxAAAACAR//EABQQAQAAAAAAAAAAAAAAAAAAAAD/2gAIAQEAAT8Af//EABQRAQAAAAAAAAAAAAAAAAAAAAD/2gAIAQIBAT8Af//EABQRAQAAAAAAAAAAAAAAAAAAAAD/2gAIAQMBAT8Af//Z';
 
 export function createFakePhotos() {
   const files = new Map<string, string>();
