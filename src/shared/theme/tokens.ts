@@ -71,6 +71,7 @@ export const typeScale = {
   bodyStrong: { font: 'strong', size: 15, line: 21 },
   caption: { font: 'text', size: 12, line: 16 },
   captionStrong: { font: 'strong', size: 12, line: 16 },
+  tab: { font: 'strong', size: 11, line: 15 },
 } as const;
 
 export type TextVariant = keyof typeof typeScale;

@@ -1,0 +1,1 @@
+export { MoveHomeScreen as default } from '@/features/settings/MoveHomeScreen';

@@ -1,0 +1,19 @@
+import '@expo/metro-runtime';
+
+import { registerRootComponent } from 'expo';
+
+import { bundledFiles } from '@/shell/bundledFiles';
+import { createApp } from '@/shell/createApp';
+
+import { PreviewFrame } from './PreviewFrame';
+import { previewServices } from './previewServices';
+
+const App = createApp(bundledFiles, previewServices);
+
+registerRootComponent(function Preview() {
+  return (
+    <PreviewFrame>
+      <App />
+    </PreviewFrame>
+  );
+});

@@ -1,0 +1,23 @@
+import { deviceSystem } from '@/device/system';
+import type { System } from '@/shared/services/system';
+import { showToast } from '@/shared/state/toast';
+
+export const previewSystem: System = {
+  ...deviceSystem,
+  // In Chromium, NetInfo listens for changes of connection type, which going offline does not always bring.
+  watchConnection(listener) {
+    const watching = new AbortController();
+    const report = () => listener(navigator.onLine);
+    addEventListener('online', report, watching);
+    addEventListener('offline', report, watching);
+    report();
+    return () => watching.abort();
+  },
+  async openSettings() {
+    showToast({ message: "A phone opens its settings here. In the preview, use the browser's site settings." });
+  },
+  // A browser mirrors without a reload.
+  async applyDirection(direction) {
+    document.dir = direction;
+  },
+};

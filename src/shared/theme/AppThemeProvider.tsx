@@ -1,0 +1,61 @@
+import { DefaultTheme, LocaleProvider, ThemeProvider } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import { useMemo, type PropsWithChildren } from 'react';
+import { useColorScheme } from 'react-native';
+import { MD3DarkTheme, MD3LightTheme, PaperProvider } from 'react-native-paper';
+
+import { useSettings } from '@/shared/state/settings';
+
+import { createTheme, type Theme } from './theme';
+import { ThemeContext } from './useTheme';
+
+function paperThemeOf({ dark, colors }: Theme) {
+  // Paper sets its own animation scale, to zero when the phone asks for reduced motion.
+  const { animation, ...base } = dark ? MD3DarkTheme : MD3LightTheme;
+  return {
+    ...base,
+    colors: {
+      ...base.colors,
+      primary: colors.accent,
+      onPrimary: colors.onAccent,
+      background: colors.card,
+      surface: colors.card,
+      onSurface: colors.text,
+      onSurfaceVariant: colors.muted,
+      outline: colors.outline,
+      outlineVariant: colors.border,
+      error: colors.tone.very_high.ink,
+      backdrop: colors.scrim,
+      inverseSurface: colors.text,
+      inverseOnSurface: colors.card,
+    },
+  };
+}
+
+function navigatorThemeOf({ dark, colors }: Theme) {
+  const { accent, page, card, text, border } = colors;
+  return { ...DefaultTheme, dark, colors: { primary: accent, notification: accent, background: page, card, text, border } };
+}
+
+export function AppThemeProvider({ children }: PropsWithChildren) {
+  const systemScheme = useColorScheme();
+  const dark = useSettings(({ theme }) => (theme === 'system' ? systemScheme : theme) === 'dark');
+  const locale = useSettings((settings) => settings.locale);
+  const textSize = useSettings((settings) => settings.textSize);
+
+  const { theme, paper, navigator } = useMemo(() => {
+    const theme = createTheme(dark, locale, textSize);
+    return { theme, paper: paperThemeOf(theme), navigator: navigatorThemeOf(theme) };
+  }, [dark, locale, textSize]);
+
+  return (
+    <ThemeContext value={theme}>
+      <StatusBar style={dark ? 'light' : 'dark'} />
+      <PaperProvider theme={paper}>
+        <ThemeProvider value={navigator}>
+          <LocaleProvider direction={theme.direction}>{children}</LocaleProvider>
+        </ThemeProvider>
+      </PaperProvider>
+    </ThemeContext>
+  );
+}

@@ -1,0 +1,19 @@
+import { useTheme } from '@/shared/theme/useTheme';
+
+import { Icon } from './Icon';
+import { rowShape, RowText } from './RowText';
+import { Touchable } from './Touchable';
+
+type Props = { label: string; help?: string; checked: boolean; onChange(checked: boolean): void };
+
+/** Paper's Checkbox draws nothing without an icon font of 1.3 MB. */
+export function CheckRow({ label, help, checked, onChange }: Props) {
+  const { colors } = useTheme();
+
+  return (
+    <Touchable role="checkbox" aria-label={label} accessibilityHint={help} aria-checked={checked} onPress={() => onChange(!checked)} style={rowShape}>
+      <Icon name={checked ? 'checkbox' : 'square-outline'} size={26} color={checked ? colors.accent : colors.outline} />
+      <RowText label={label} help={help} />
+    </Touchable>
+  );
+}

@@ -1,0 +1,28 @@
+import { useTranslation } from 'react-i18next';
+
+import { HABITATS, type Habitat } from '@/shared/domain/place';
+
+import { ChoiceList } from './ChoiceList';
+import type { IconName } from './Icon';
+
+export const HABITAT_ICONS: Record<Habitat, IconName> = {
+  urban: 'business-outline',
+  suburban: 'home-outline',
+  grassland: 'flower-outline',
+  forest: 'leaf-outline',
+  pasture: 'paw-outline',
+};
+
+type Props = { value: Habitat | null; onChange(habitat: Habitat): void };
+
+export function HabitatChoice(props: Props) {
+  const { t } = useTranslation();
+  const options = HABITATS.map((habitat) => ({
+    value: habitat,
+    label: t(`common.habitat.${habitat}.name`),
+    help: t(`common.habitat.${habitat}.help`),
+    icon: HABITAT_ICONS[habitat],
+  }));
+
+  return <ChoiceList label={t('common.habitat.label')} options={options} {...props} />;
+}

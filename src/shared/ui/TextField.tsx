@@ -1,0 +1,57 @@
+import { useTranslation } from 'react-i18next';
+import type { TextInputProps } from 'react-native';
+import { TextInput } from 'react-native-paper';
+
+import { radius, space } from '@/shared/theme/tokens';
+import { useTheme } from '@/shared/theme/useTheme';
+import { countCharacters } from '@stillgrass/contract/limits';
+
+import { Row, Stack } from './Stack';
+import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
+
+type Props = Pick<TextInputProps, 'placeholder' | 'multiline' | 'autoCapitalize' | 'autoCorrect' | 'autoFocus' | 'returnKeyType' | 'onSubmitEditing' | 'onBlur'> & {
+  label: string;
+  value: string;
+  onChangeText(text: string): void;
+  /** Shows a counter, and an error past it. Nothing is cut, so the form must refuse to save. */
+  limit?: number;
+  error?: string | null;
+};
+
+/** The label stands above the field, since Paper's floating one does not mirror. */
+export function TextField({ label, limit, error, ...input }: Props) {
+  const { t } = useTranslation();
+  const { colors, direction, textStyle } = useTheme();
+  const { fontFamily, fontSize, lineHeight = 0 } = textStyle('body');
+  const used = countCharacters(input.value);
+  const problem = limit !== undefined && used > limit ? t('common.field.tooLong', { count: used - limit }) : error;
+  useAnnouncement(problem);
+
+  return (
+    <Stack gap="xs">
+      <Row wrap justify="space-between">
+        <Text variant="bodyStrong">{label}</Text>
+        {limit !== undefined && (
+          <Text variant="caption" muted>
+            {t('common.field.counter', { used, limit })}
+          </Text>
+        )}
+      </Row>
+      <TextInput
+        mode="outlined"
+        accessibilityLabel={label}
+        error={Boolean(problem)}
+        outlineStyle={{ borderRadius: radius.md }}
+        style={{ fontSize, textAlign: direction === 'rtl' ? 'right' : 'left', backgroundColor: colors.card }}
+        contentStyle={{ fontFamily, minHeight: lineHeight * (input.multiline ? 3 : 1) + space.xxl, paddingTop: space.md, paddingBottom: space.md }}
+        {...input}
+      />
+      {problem ? (
+        <Text role="alert" variant="captionStrong" color={colors.tone.very_high.ink}>
+          {problem}
+        </Text>
+      ) : null}
+    </Stack>
+  );
+}

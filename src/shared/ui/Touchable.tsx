@@ -1,0 +1,28 @@
+import type { ReactNode } from 'react';
+import type { AccessibilityProps, StyleProp, ViewProps, ViewStyle } from 'react-native';
+import { TouchableRipple } from 'react-native-paper';
+
+import { tint, TOUCH_TARGET } from '@/shared/theme/tokens';
+import { useTheme } from '@/shared/theme/useTheme';
+
+type Props = AccessibilityProps &
+  Pick<ViewProps, 'onLayout'> & { onPress(): void; disabled?: boolean; style?: StyleProp<ViewStyle>; children: ReactNode };
+
+/** Whatever can be tapped: large enough for a thumb, and it shows the press. A button unless given another role. */
+export function Touchable({ role = 'button', onPress, style, children, ...rest }: Props) {
+  const pressed = tint(useTheme().colors.text);
+
+  return (
+    <TouchableRipple
+      borderless
+      role={role}
+      rippleColor={pressed}
+      underlayColor={pressed}
+      onPress={() => onPress()}
+      style={[{ minHeight: TOUCH_TARGET, justifyContent: 'center' }, style]}
+      {...rest}
+    >
+      <>{children}</>
+    </TouchableRipple>
+  );
+}

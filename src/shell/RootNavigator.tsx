@@ -1,0 +1,23 @@
+import { Stack } from 'expo-router';
+
+import { useHasHome } from '@/shared/queries/home';
+import { DialogHost } from '@/shared/ui/DialogHost';
+import { WelcomeScreen } from '@/features/welcome/WelcomeScreen';
+
+import { Jobs } from './jobs/Jobs';
+import { ToastBar } from './ToastBar';
+import { useDeviceSignals } from './useDeviceSignals';
+
+/** First launch stands in for the whole stack, so no link can reach a screen that needs a home before there is one. */
+export function RootNavigator() {
+  const hasHome = useHasHome();
+  useDeviceSignals();
+
+  return (
+    <DialogHost>
+      {hasHome ? <Stack screenOptions={{ headerShown: false }} /> : <WelcomeScreen />}
+      {hasHome && <Jobs />}
+      <ToastBar />
+    </DialogHost>
+  );
+}

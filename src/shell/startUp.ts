@@ -1,0 +1,58 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import type { QueryClient } from '@tanstack/react-query';
+
+import { directionOf, matchLocale } from '@/shared/i18n/languages';
+import { startI18n, type LocaleFiles } from '@/shared/i18n/startI18n';
+import { languageTagOf } from '@/shared/i18n/useLanguage';
+import { openQueryClient } from '@/shared/queries/queryClient';
+import { recordsQuery } from '@/shared/queries/records';
+import type { Services } from '@/shared/services/services';
+import { resumeBackground } from '@/shared/state/background';
+import { loadSavedStores } from '@/shared/state/savedStore';
+import { updateSettings, useSettings } from '@/shared/state/settings';
+import { hideToast } from '@/shared/state/toast';
+import { openDatabase, type Database } from '@/shared/storage/database';
+import { TABLES } from '@/shared/storage/schema';
+
+import { loadFonts } from './fonts';
+
+export type StartedApp = {
+  database: Database;
+  queryClient: QueryClient;
+  /** Empties every store. No screen or job may be running. */
+  wipe(): Promise<void>;
+};
+
+/** Reads all that is saved, so that the first screen is drawn once, complete. */
+export async function startUp(services: Services, locales: LocaleFiles): Promise<StartedApp> {
+  const fontsLoaded = loadFonts();
+  await loadSettings(services, locales);
+
+  const [database, { queryClient, close }] = await Promise.all([services.openSqlite().then(openDatabase), openQueryClient()]);
+  await Promise.all([fontsLoaded, ...TABLES.map((table) => queryClient.fetchQuery(recordsQuery(database, table)))]);
+  resumeBackground();
+
+  async function wipe() {
+    close();
+    hideToast();
+    await Promise.all([services.notifier.cancelAll(), services.photos.clear(), database.destroy()]);
+    // Last, so that an app killed halfway still opens on Settings and can be wiped again.
+    await AsyncStorage.clear();
+  }
+
+  return { database, queryClient, wipe };
+}
+
+async function loadSettings({ system }: Services, locales: LocaleFiles) {
+  const { languageTags, regionCode, usesFahrenheit } = system.readRegionalSettings();
+  const localeInUse = () => (useSettings.getState().localeChosen ? useSettings.getState().locale : matchLocale(languageTags));
+
+  // The screen that reports a failed read needs words too.
+  await loadSavedStores().finally(() => startI18n(locales, languageTagOf(localeInUse(), regionCode)));
+
+  const saved = useSettings.getState();
+  const locale = localeInUse();
+  if (!saved.deviceId) await updateSettings({ deviceId: system.newId(), units: usesFahrenheit ? 'imperial' : 'metric' });
+  if (locale !== saved.locale) await updateSettings({ locale });
+  await system.applyDirection(directionOf(locale));
+}
