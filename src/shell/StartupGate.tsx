@@ -34,7 +34,8 @@ export function StartupGate({ locales, children }: PropsWithChildren<{ locales: 
     [phase],
   );
 
-  if (phase.name === 'failed') return <Trouble kind={phase.wipe ? 'wipe' : 'start'} onRecover={() => setPhase({ ...phase, name: 'starting' })} />;
+  if (phase.name === 'failed')
+    return <Trouble kind={phase.wipe ? 'wipe' : 'start'} onRecover={() => setPhase({ ...phase, name: 'starting' })} />;
   if (phase.name !== 'running') return null;
 
   return (

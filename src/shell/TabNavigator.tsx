@@ -39,7 +39,14 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps) {
             onPress={() => navigation.navigate(route)}
             style={{ flexGrow: 1, alignItems: 'center', gap: 2, paddingVertical: space.sm }}
           >
-            <Stack style={{ paddingHorizontal: space.md, paddingVertical: 2, borderRadius: radius.md, backgroundColor: selected ? tint(colors.accent) : colors.card }}>
+            <Stack
+              style={{
+                paddingHorizontal: space.md,
+                paddingVertical: 2,
+                borderRadius: radius.md,
+                backgroundColor: selected ? tint(colors.accent) : colors.card,
+              }}
+            >
               <Icon name={selected ? icon : `${icon}-outline`} size={22} color={ink} />
             </Stack>
             <Text variant="tab" color={ink} allowFontScaling={false}>

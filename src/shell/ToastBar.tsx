@@ -24,13 +24,23 @@ export function ToastBar() {
   };
 
   return (
-    <Snackbar key={serial} visible duration={action ? 10_000 : 5_000} onDismiss={hideToast} wrapperStyle={{ bottom: LIFT }} style={{ borderRadius: radius.md }}>
+    <Snackbar
+      key={serial}
+      visible
+      duration={action ? 10_000 : 5_000}
+      onDismiss={hideToast}
+      wrapperStyle={{ bottom: LIFT }}
+      style={{ borderRadius: radius.md }}
+    >
       <Row>
         <Text role="status" color={colors.card} style={{ flex: 1 }}>
           {message}
         </Text>
         {action && (
-          <Touchable onPress={act} style={{ maxWidth: '45%', marginVertical: -space.md, paddingHorizontal: space.sm, borderRadius: radius.sm }}>
+          <Touchable
+            onPress={act}
+            style={{ maxWidth: '45%', marginVertical: -space.md, paddingHorizontal: space.sm, borderRadius: radius.sm }}
+          >
             <Text variant="bodyStrong" color={colors.card} style={{ textDecorationLine: 'underline' }}>
               {action.label}
             </Text>

@@ -8,5 +8,9 @@ import { fonts } from '@/shared/theme/tokens';
 
 /** It never fails: the system font is better than no app. */
 export function loadFonts(): Promise<void> {
-  return loadAsync({ [fonts.heading]: SpaceGrotesk_700Bold, [fonts.text]: NotoSans_400Regular, [fonts.strong]: NotoSans_600SemiBold }).catch(console.warn);
+  return loadAsync({
+    [fonts.heading]: SpaceGrotesk_700Bold,
+    [fonts.text]: NotoSans_400Regular,
+    [fonts.strong]: NotoSans_600SemiBold,
+  }).catch(console.warn);
 }

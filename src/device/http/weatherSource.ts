@@ -4,5 +4,7 @@ import { weatherSnapshotSchema } from '@stillgrass/contract/weather';
 import { callServer } from './callServer';
 
 export function createHttpWeatherSource(serverUrl: string): WeatherSource {
-  return { fetchSnapshot: ({ lat, lon }) => callServer(serverUrl, { path: `/v1/weather?lat=${lat}&lon=${lon}`, reply: weatherSnapshotSchema }) };
+  return {
+    fetchSnapshot: ({ lat, lon }) => callServer(serverUrl, { path: `/v1/weather?lat=${lat}&lon=${lon}`, reply: weatherSnapshotSchema }),
+  };
 }

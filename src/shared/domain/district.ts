@@ -9,7 +9,11 @@ export function districtKeyOf(point: Point, locality: Locality | null): string {
   if (!locality) return gridKey;
 
   // Lower-casing the Turkish İ leaves a combining dot behind, which would split one town in two.
-  const words = locality.name.normalize('NFKC').replaceAll('İ', 'i').toLowerCase().match(/[\p{L}\p{M}\p{N}]+/gu);
+  const words = locality.name
+    .normalize('NFKC')
+    .replaceAll('İ', 'i')
+    .toLowerCase()
+    .match(/[\p{L}\p{M}\p{N}]+/gu);
   if (!words) return gridKey;
   return districtKeySchema.catch(gridKey).parse([...words, locality.countryCode.toLowerCase()].join('-'));
 }

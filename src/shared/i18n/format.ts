@@ -45,13 +45,18 @@ export function createFormat({ t, languageTag, direction, units, firstWeekday, u
   const numbers = oncePerOptions((maximumFractionDigits: number) => new Intl.NumberFormat(languageTag, { maximumFractionDigits }));
   // Records and calendars are Gregorian, also in regions whose default is not.
   const dates = oncePerOptions((options: Intl.DateTimeFormatOptions) => new Intl.DateTimeFormat(`${languageTag}-u-ca-gregory`, options));
-  const clock = { hour: 'numeric', minute: '2-digit', ...(uses24HourClock !== null && { hourCycle: uses24HourClock ? 'h23' : 'h12' }) } as const;
+  const clock = {
+    hour: 'numeric',
+    minute: '2-digit',
+    ...(uses24HourClock !== null && { hourCycle: uses24HourClock ? 'h23' : 'h12' }),
+  } as const;
   const imperial = units === 'imperial';
 
   const isolate = (text: string) => (direction === 'rtl' ? `\u2068${text}\u2069` : text);
   // Adding zero keeps -0.2 from reading "-0".
   const number = (value: number, decimals = 0) => numbers(decimals).format(Number(value.toFixed(decimals)) + 0);
-  const onCalendar = (date: CalendarDate, options: Intl.DateTimeFormatOptions) => dates({ ...options, timeZone: 'UTC' }).format(new Date(date));
+  const onCalendar = (date: CalendarDate, options: Intl.DateTimeFormatOptions) =>
+    dates({ ...options, timeZone: 'UTC' }).format(new Date(date));
   // A formatter keeps the zone that it was made in. Shifting by the offset follows the phone when it travels.
   const onClock = (at: Date, options: Intl.DateTimeFormatOptions, timeZone?: string) =>
     dates({ ...options, timeZone: timeZone ?? 'UTC' }).format(timeZone ? at : at.getTime() - at.getTimezoneOffset() * MINUTE_MS);
@@ -65,9 +70,15 @@ export function createFormat({ t, languageTag, direction, units, firstWeekday, u
     signed: (value: number) => isolate(`${value < 0 ? '−' : '+'}${number(Math.abs(value))}`),
     percent: (value: number) => isolate(t('common.units.percent', { value: number(value) })),
     temperature: (celsius: number) =>
-      isolate(imperial ? t('common.units.fahrenheit', { value: number(celsius * 1.8 + 32) }) : t('common.units.celsius', { value: number(celsius) })),
-    wind: (kmh: number) => (imperial ? t('common.units.mph', { value: number(kmh / KM_PER_MILE) }) : t('common.units.kmh', { value: number(kmh) })),
-    rain: (mm: number) => (imperial ? t('common.units.inches', { value: number(mm / MM_PER_INCH, 2) }) : t('common.units.mm', { value: number(mm, 1) })),
+      isolate(
+        imperial
+          ? t('common.units.fahrenheit', { value: number(celsius * 1.8 + 32) })
+          : t('common.units.celsius', { value: number(celsius) }),
+      ),
+    wind: (kmh: number) =>
+      imperial ? t('common.units.mph', { value: number(kmh / KM_PER_MILE) }) : t('common.units.kmh', { value: number(kmh) }),
+    rain: (mm: number) =>
+      imperial ? t('common.units.inches', { value: number(mm / MM_PER_INCH, 2) }) : t('common.units.mm', { value: number(mm, 1) }),
 
     date: (date: CalendarDate, style: keyof typeof DATE_STYLES = 'medium') => onCalendar(date, DATE_STYLES[style]),
     /** 0 is Sunday. */

@@ -15,7 +15,9 @@ export async function startI18n(files: LocaleFiles, languageTag: string): Promis
     read(language, _namespace, done) {
       const folder = `./${language}/`;
       const paths = files.keys();
-      const areas = paths.filter((path) => path.startsWith(folder)).map((path) => [path.slice(folder.length, -'.json'.length), files(path)]);
+      const areas = paths
+        .filter((path) => path.startsWith(folder))
+        .map((path) => [path.slice(folder.length, -'.json'.length), files(path)]);
       done(null, Object.fromEntries(areas));
     },
   };

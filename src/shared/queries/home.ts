@@ -7,8 +7,6 @@ import { HOME_ID, type Place } from '@/shared/domain/place';
 import { updateSettings, useSettings } from '@/shared/state/settings';
 import type { Point } from '@stillgrass/contract/point';
 
-import { useDistrictLookup } from './location';
-
 export function useHasHome(): boolean {
   return useSettings(({ homeLat, homeLon }) => homeLat !== null && homeLon !== null);
 }
@@ -25,7 +23,7 @@ export function useHome(): Place {
   }, [home, t]);
 }
 
-export function useSetHome(): (point: Point) => Promise<void> {
-  const lookUpDistrict = useDistrictLookup();
-  return async (point) => updateSettings({ homeLat: point.lat, homeLon: point.lon, districtKey: await lookUpDistrict(point) });
+/** Home is in its grid cell's district until `DistrictJob` has heard from the geocoder. */
+export function setHome({ lat, lon }: Point): Promise<void> {
+  return updateSettings({ homeLat: lat, homeLon: lon, districtKey: null });
 }

@@ -32,5 +32,8 @@ export function useLocate(): (options?: { ask: boolean }) => Promise<LocateResul
 export function useDistrictLookup(): (point: Point) => Promise<string> {
   const { geocoder } = useServices();
   // The geocoder is a network service, so it hears of the point only to about a kilometre.
-  return useCallback(async (point) => districtKeyOf(point, await geocoder.findLocality(roundPoint(point, 100)).catch(() => null)), [geocoder]);
+  return useCallback(
+    async (point) => districtKeyOf(point, await geocoder.findLocality(roundPoint(point, 100)).catch(() => null)),
+    [geocoder],
+  );
 }

@@ -14,7 +14,12 @@ const recordsKey = (table: string) => ['records', table];
 
 export function recordsQuery<Item extends Identified>(database: Database, table: Table<Item>) {
   // Every write goes through `writeRecords`, so what was read once never goes stale.
-  return queryOptions({ queryKey: recordsKey(table.name), queryFn: () => table.readAll(database), staleTime: Infinity, structuralSharing: false });
+  return queryOptions({
+    queryKey: recordsKey(table.name),
+    queryFn: () => table.readAll(database),
+    staleTime: Infinity,
+    structuralSharing: false,
+  });
 }
 
 /** All of a table's records. One that has not changed keeps its identity. */

@@ -41,7 +41,12 @@ export function Button({ label, variant = 'primary', icon, busy, disabled, style
   const { ground, ink } = LOOKS[variant](useTheme().colors);
 
   return (
-    <Touchable disabled={disabled || busy} aria-busy={busy} style={[shape, { backgroundColor: ground, opacity: disabled ? 0.45 : 1 }, style]} {...rest}>
+    <Touchable
+      disabled={disabled || busy}
+      aria-busy={busy}
+      style={[shape, { backgroundColor: ground, opacity: disabled ? 0.45 : 1 }, style]}
+      {...rest}
+    >
       {busy ? <ActivityIndicator aria-hidden color={ink} /> : icon && <Icon name={icon} color={ink} />}
       <Text variant="bodyStrong" color={ink} center>
         {label}

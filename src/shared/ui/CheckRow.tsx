@@ -11,7 +11,14 @@ export function CheckRow({ label, help, checked, onChange }: Props) {
   const { colors } = useTheme();
 
   return (
-    <Touchable role="checkbox" aria-label={label} accessibilityHint={help} aria-checked={checked} onPress={() => onChange(!checked)} style={rowShape}>
+    <Touchable
+      role="checkbox"
+      aria-label={label}
+      accessibilityHint={help}
+      aria-checked={checked}
+      onPress={() => onChange(!checked)}
+      style={rowShape}
+    >
       <Icon name={checked ? 'checkbox' : 'square-outline'} size={26} color={checked ? colors.accent : colors.outline} />
       <RowText label={label} help={help} />
     </Touchable>

@@ -16,7 +16,11 @@ export function Notice({ text, title, tone = 'info', icon = 'information-circle'
   useAnnouncement(announce && text);
 
   return (
-    <Row role={announce ? 'alert' : undefined} align="flex-start" style={{ padding: space.md, borderRadius: radius.md, backgroundColor: tint(fill) }}>
+    <Row
+      role={announce ? 'alert' : undefined}
+      align="flex-start"
+      style={{ padding: space.md, borderRadius: radius.md, backgroundColor: tint(fill) }}
+    >
       <Icon name={icon} color={ink} />
       <Stack gap="xs" fill>
         {title !== undefined && <Text variant="bodyStrong">{title}</Text>}

@@ -27,7 +27,9 @@ export function PageBody({ scroll = true, scrollRef, onRefresh, refreshing = fal
       tabIndex={0}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={pageContent}
-      refreshControl={onRefresh && <RefreshControl refreshing={refreshing} onRefresh={onRefresh} colors={[colors.accent]} tintColor={colors.accent} />}
+      refreshControl={
+        onRefresh && <RefreshControl refreshing={refreshing} onRefresh={onRefresh} colors={[colors.accent]} tintColor={colors.accent} />
+      }
     >
       {children}
     </ScrollView>

@@ -15,13 +15,14 @@ import { Text } from './Text';
 type Props = PageBodyProps & {
   /** With a title comes the header and its back button. */
   title?: string;
+  onBack?(): void;
   headerEnd?: ReactNode;
   /** Stays in view above the keyboard, for the main button. */
   footer?: ReactNode;
 };
 
 /** The frame of every screen outside the tabs. */
-export function Screen({ title, headerEnd, footer, ...body }: Props) {
+export function Screen({ title, onBack = goBack, headerEnd, footer, ...body }: Props) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
@@ -31,7 +32,7 @@ export function Screen({ title, headerEnd, footer, ...body }: Props) {
       <Stack fill gap="none" style={{ paddingTop: insets.top, paddingBottom: insets.bottom }}>
         {title !== undefined && (
           <Row gap="md" style={{ paddingHorizontal: space.lg, paddingVertical: space.sm }}>
-            <IconButton raised icon="arrow-back" label={t('common.action.back')} onPress={goBack} />
+            <IconButton raised icon="arrow-back" label={t('common.action.back')} onPress={onBack} />
             <Text role="heading" variant="heading" style={{ flex: 1 }}>
               {title}
             </Text>
@@ -40,7 +41,10 @@ export function Screen({ title, headerEnd, footer, ...body }: Props) {
         )}
         <PageBody {...body} />
         {footer && (
-          <Stack gap="sm" style={{ paddingHorizontal: space.lg, paddingVertical: space.md, borderTopWidth: 1, borderTopColor: colors.border }}>
+          <Stack
+            gap="sm"
+            style={{ paddingHorizontal: space.lg, paddingVertical: space.md, borderTopWidth: 1, borderTopColor: colors.border }}
+          >
             {footer}
           </Stack>
         )}

@@ -35,7 +35,12 @@ function OpenSheet({ title, onClose, dirty, footer, children }: Omit<Props, 'vis
   const { width } = useSafeAreaFrame();
   const [asking, setAsking] = useState(false);
   const requestClose = () => (dirty ? setAsking(true) : onClose());
-  const panel = { borderTopStartRadius: radius.lg, borderTopEndRadius: radius.lg, backgroundColor: colors.card, paddingBottom: insets.bottom };
+  const panel = {
+    borderTopStartRadius: radius.lg,
+    borderTopEndRadius: radius.lg,
+    backgroundColor: colors.card,
+    paddingBottom: insets.bottom,
+  };
 
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent animationType="fade" aria-label={title} onRequestClose={requestClose}>
@@ -52,7 +57,11 @@ function OpenSheet({ title, onClose, dirty, footer, children }: Omit<Props, 'vis
             <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={{ gap: space.lg, padding: space.lg, paddingTop: 0 }}>
               {children}
             </ScrollView>
-            {footer && <Stack gap="sm" style={{ padding: space.lg, paddingTop: space.sm }}>{footer}</Stack>}
+            {footer && (
+              <Stack gap="sm" style={{ padding: space.lg, paddingTop: space.sm }}>
+                {footer}
+              </Stack>
+            )}
           </View>
           <DiscardDialog visible={asking} onConfirm={onClose} onCancel={() => setAsking(false)} />
         </DialogHost>

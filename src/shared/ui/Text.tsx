@@ -12,7 +12,12 @@ export function Text({ variant = 'body', muted, color, center, style, ...rest }:
     <NativeText
       // The phone's text size multiplies ours, up to the largest size that the layouts are made for.
       maxFontSizeMultiplier={textSizes.largest / textScale}
-      style={[textStyle(variant), { flexShrink: 1, maxWidth: '100%', color: color ?? (muted ? colors.muted : colors.text) }, center && { textAlign: 'center' }, style]}
+      style={[
+        textStyle(variant),
+        { flexShrink: 1, maxWidth: '100%', color: color ?? (muted ? colors.muted : colors.text) },
+        center && { textAlign: 'center' },
+        style,
+      ]}
       {...rest}
     />
   );

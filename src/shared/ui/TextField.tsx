@@ -10,7 +10,10 @@ import { Row, Stack } from './Stack';
 import { Text } from './Text';
 import { useAnnouncement } from './useAnnouncement';
 
-type Props = Pick<TextInputProps, 'placeholder' | 'multiline' | 'autoCapitalize' | 'autoCorrect' | 'autoFocus' | 'returnKeyType' | 'onSubmitEditing' | 'onBlur'> & {
+type Props = Pick<
+  TextInputProps,
+  'placeholder' | 'multiline' | 'autoCapitalize' | 'autoCorrect' | 'autoFocus' | 'returnKeyType' | 'onSubmitEditing' | 'onBlur'
+> & {
   label: string;
   value: string;
   onChangeText(text: string): void;
@@ -44,7 +47,12 @@ export function TextField({ label, limit, error, ...input }: Props) {
         error={Boolean(problem)}
         outlineStyle={{ borderRadius: radius.md }}
         style={{ fontSize, textAlign: direction === 'rtl' ? 'right' : 'left', backgroundColor: colors.card }}
-        contentStyle={{ fontFamily, minHeight: lineHeight * (input.multiline ? 3 : 1) + space.xxl, paddingTop: space.md, paddingBottom: space.md }}
+        contentStyle={{
+          fontFamily,
+          minHeight: lineHeight * (input.multiline ? 3 : 1) + space.xxl,
+          paddingTop: space.md,
+          paddingBottom: space.md,
+        }}
         {...input}
       />
       {problem ? (

@@ -29,7 +29,12 @@ export function WarningCard({ label, title, body = '', tone = 'high', icon = 'wa
   return (
     <Card
       role={announce ? 'alert' : undefined}
-      style={{ borderRadius: radius.md, borderStartWidth: 4, borderStartColor: colors.tone[tone].fill, boxShadow: `0 4px 12px ${colors.shadow}` }}
+      style={{
+        borderRadius: radius.md,
+        borderStartWidth: 4,
+        borderStartColor: colors.tone[tone].fill,
+        boxShadow: `0 4px 12px ${colors.shadow}`,
+      }}
     >
       <Stack gap="sm">
         <Badge tone={tone} icon={icon} label={label} />

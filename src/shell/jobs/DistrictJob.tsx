@@ -6,7 +6,7 @@ import { useDistrictLookup } from '@/shared/queries/location';
 import { useOnline } from '@/shared/state/online';
 import { updateSettings } from '@/shared/state/settings';
 
-/** A home chosen with no signal has only a grid key. Once there is a connection, this asks the geocoder for its name. */
+/** A new home has only a grid key. This asks the geocoder for its locality, at once or when there is next a connection. */
 export function DistrictJob() {
   const { lat, lon, districtKey } = useHome();
   const online = useOnline();

@@ -1,0 +1,17 @@
+import { useTranslation } from 'react-i18next';
+
+import { PlacePicker } from '@/shared/map/PlacePicker';
+import { setHome, useHome } from '@/shared/queries/home';
+import { goBack } from '@/shared/ui/goBack';
+import { Screen } from '@/shared/ui/Screen';
+
+export function MoveHomeScreen() {
+  const { t } = useTranslation();
+  const home = useHome();
+
+  return (
+    <Screen scroll={false} title={t('settings.places.moveHome')}>
+      <PlacePicker initial={home} confirmLabel={t('settings.places.confirmHome')} onConfirm={(point) => setHome(point).then(goBack)} />
+    </Screen>
+  );
+}

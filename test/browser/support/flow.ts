@@ -1,0 +1,63 @@
+import { randomUUID } from 'node:crypto';
+
+import { test as base, expect, type BrowserContext, type BrowserContextOptions, type Page } from '@playwright/test';
+
+import { dropDatabase } from '@dev/server/database';
+import { startDevServer } from '@dev/server/startDevServer';
+import type { PreviewPermission } from '@dev/standIns/notificationKeys';
+
+import { PREVIEW_DIR } from './exportPreview';
+import { startWithNotificationPermission } from './notifications';
+
+type Fixtures = {
+  /** The server's settings, such as SAMPLE_WEATHER or WEATHER_URL. */
+  serverEnv: Record<string, string>;
+  samplePosts: boolean;
+  notificationPermission: PreviewPermission;
+  /** The real server, on a PostgreSQL database of this flow's own. */
+  server: Awaited<ReturnType<typeof startDevServer>>;
+  /** Opens another phone on the same server. */
+  newPhone(options?: BrowserContextOptions): Promise<Page>;
+};
+
+export const test = base.extend<Fixtures>({
+  serverEnv: [{}, { option: true }],
+  samplePosts: [false, { option: true }],
+  notificationPermission: ['granted', { option: true }],
+
+  async server({ serverEnv, samplePosts }, provide) {
+    const databaseName = `stillgrass_flow_${randomUUID().slice(0, 8)}`;
+    const server = await startDevServer({ databaseName, port: 0, staticDir: PREVIEW_DIR, samplePosts, env: serverEnv });
+    await provide(server);
+    await server.close();
+    await dropDatabase(databaseName);
+  },
+
+  baseURL: ({ server }, provide) => provide(server.url),
+
+  /** Every flow also fails on an uncaught error, or on a request to any host but our server. */
+  async page({ page, server, notificationPermission }, provide) {
+    const faults: string[] = [];
+    page.on('pageerror', (error) => faults.push(error.stack ?? error.message));
+    page.on('request', (request) => {
+      if (request.url().startsWith('http') && !request.url().startsWith(server.url)) faults.push(request.url());
+    });
+    await startWithNotificationPermission(page, notificationPermission);
+    await provide(page);
+    expect(faults).toEqual([]);
+  },
+
+  async newPhone({ browser, notificationPermission }, provide) {
+    const phones: BrowserContext[] = [];
+    await provide(async (options) => {
+      const phone = await browser.newContext(options);
+      phones.push(phone);
+      const page = await phone.newPage();
+      await startWithNotificationPermission(page, notificationPermission);
+      return page;
+    });
+    await Promise.all(phones.map((phone) => phone.close()));
+  },
+});
+
+export { expect };
