@@ -45,11 +45,8 @@ export function createFormat({ t, languageTag, direction, units, firstWeekday, u
   const numbers = oncePerOptions((maximumFractionDigits: number) => new Intl.NumberFormat(languageTag, { maximumFractionDigits }));
   // Records and calendars are Gregorian, also in regions whose default is not.
   const dates = oncePerOptions((options: Intl.DateTimeFormatOptions) => new Intl.DateTimeFormat(`${languageTag}-u-ca-gregory`, options));
-  const clock = {
-    hour: 'numeric',
-    minute: '2-digit',
-    ...(uses24HourClock !== null && { hourCycle: uses24HourClock ? 'h23' : 'h12' }),
-  } as const;
+  const hourCycle = uses24HourClock ? 'h23' : 'h12';
+  const clock: Intl.DateTimeFormatOptions = { hour: 'numeric', minute: '2-digit', ...(uses24HourClock !== null && { hourCycle }) };
   const imperial = units === 'imperial';
 
   const isolate = (text: string) => (direction === 'rtl' ? `\u2068${text}\u2069` : text);
