@@ -43,7 +43,7 @@ export function readCoordinates(pasted: string): CoordinateReading | null {
   const spelled = respellCoordinates(pasted);
   if (/^geo:|https?:\/\//i.test(spelled)) return readLink(spelled);
 
-  const text = withoutLabels(spelled.toUpperCase().replace(/^[([{"' ]+|[)\]}",;. ]+$/g, ''));
+  const text = withoutLabels(withoutWrapping(spelled).toUpperCase());
   const isPostcode = /^\d+(-\d+)?$|^[NSEW]{1,2}\d{1,2}(?: \d[NSEW]{2})?$|^\d{3} \d{2,3}$/.test(text);
   return /\d/.test(text) && !/[^\dNSEWO°'":.,;/+ -]/.test(text) && !isPostcode ? readPair(text) : null;
 }
@@ -60,6 +60,11 @@ function readLink(link: string): CoordinateReading {
     if (first && second) return isLonFirst ? withinRange(Number(second), Number(first)) : withinRange(Number(first), Number(second));
   }
   return { problem: 'link' };
+}
+
+/** Brackets and quotes come along from chats, code and spreadsheet cells. */
+function withoutWrapping(text: string): string {
+  return text.replace(/^[([{"'` ]+|[)\]}"`,;. ]+$/g, '').replace(/" ?[,;] ?"(?=-?\d)/, ';');
 }
 
 /** `LNG: 11.5, LAT: 48.1` becomes `48.1;11.5`. */
