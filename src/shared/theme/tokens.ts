@@ -101,4 +101,8 @@ export const pigments = {
   steelShade: '#76848e',
   glove: '#6fa8d6',
   gloveShade: '#4a83b4',
+  flesh: '#f3d9c4',
+  rinse: '#8ec5e6',
+  rinseShade: '#4f97c4',
+  pointer: light.accent,
 };
