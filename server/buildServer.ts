@@ -1,0 +1,33 @@
+import { fastify, type FastifyInstance } from 'fastify';
+
+import { privateSerializers } from './http/logging';
+import { Refusal, replyToError } from './http/refusal';
+import type { ServerParts } from './parts';
+import { serviceRoutes } from './serviceRoutes';
+import { MINUTE_MS } from './time';
+import { weatherRoutes } from './weather/routes';
+
+/** The server owns the database from here on: closing it lets open requests finish, then ends the connections. */
+export function buildServer(parts: ServerParts): FastifyInstance {
+  const server = fastify({
+    logger: { level: parts.settings.LOG_LEVEL, stream: parts.logStream, serializers: privateSerializers },
+    disableRequestLogging: true,
+    trustProxy: parts.settings.TRUST_PROXY,
+    bodyLimit: 2 * 1024 * 1024,
+    requestTimeout: 2 * MINUTE_MS,
+    frameworkErrors: replyToError,
+  });
+
+  server.setErrorHandler(replyToError);
+  server.setNotFoundHandler(() => {
+    throw new Refusal('not_found', 'There is nothing at this address');
+  });
+  server.addHook('onResponse', async (request, reply) => {
+    request.log.debug({ req: request, status: reply.statusCode, ms: Math.round(reply.elapsedTime) }, 'Answered');
+  });
+  server.addHook('onClose', () => parts.db.destroy());
+
+  server.register(serviceRoutes, parts);
+  server.register(weatherRoutes, parts);
+  return server;
+}
