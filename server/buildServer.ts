@@ -1,9 +1,12 @@
-import { fastify, type FastifyInstance } from 'fastify';
+import { fastify, LogController, type FastifyInstance } from 'fastify';
 
 import { privateSerializers } from './http/logging';
 import { Refusal, replyToError } from './http/refusal';
 import type { ServerParts } from './parts';
+import { postReadRoutes } from './posts/readRoutes';
+import { postWriteRoutes } from './posts/writeRoutes';
 import { serviceRoutes } from './serviceRoutes';
+import { hourlySweep } from './sweep';
 import { MINUTE_MS } from './time';
 import { weatherRoutes } from './weather/routes';
 
@@ -11,7 +14,7 @@ import { weatherRoutes } from './weather/routes';
 export function buildServer(parts: ServerParts): FastifyInstance {
   const server = fastify({
     logger: { level: parts.settings.LOG_LEVEL, stream: parts.logStream, serializers: privateSerializers },
-    disableRequestLogging: true,
+    logController: new LogController({ disableRequestLogging: true }),
     trustProxy: parts.settings.TRUST_PROXY,
     bodyLimit: 2 * 1024 * 1024,
     requestTimeout: 2 * MINUTE_MS,
@@ -29,5 +32,8 @@ export function buildServer(parts: ServerParts): FastifyInstance {
 
   server.register(serviceRoutes, parts);
   server.register(weatherRoutes, parts);
+  server.register(postReadRoutes, parts);
+  server.register(postWriteRoutes, parts);
+  server.register(hourlySweep, parts);
   return server;
 }

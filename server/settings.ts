@@ -8,7 +8,9 @@ const wholeNumber = (min: number, max: number) => {
 export const portSchema = wholeNumber(0, 65_535);
 
 export const settingsSchema = z.object({
-  DATABASE_URL: z.string({ error: "must be PostgreSQL's address, as in postgresql://user:password@host/stillgrass" }).regex(/^postgres(ql)?:\/\//),
+  DATABASE_URL: z
+    .string({ error: "must be PostgreSQL's address, as in postgresql://user:password@host/stillgrass" })
+    .regex(/^postgres(ql)?:\/\//),
   DATABASE_CONNECTIONS: wholeNumber(1, 1000).default(10),
   WEATHER_URL: z.url({ protocol: /^https?$/, error: 'must be the full http(s) address of a forecast endpoint in the Open-Meteo format' }),
   WEATHER_CREDIT: z.string().default('Open-Meteo (CC BY 4.0)'),

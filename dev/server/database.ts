@@ -11,9 +11,10 @@ import { explainDatabaseFailure } from '@stillgrass/server/database/openDatabase
 const SOCKET_FOLDERS = ['/var/run/postgresql', '/tmp'];
 
 function localServerUrl(): string {
-  const { PGHOST, PGPORT = '5432', PGUSER = userInfo().username } = process.env;
-  const host = PGHOST ?? SOCKET_FOLDERS.find((folder) => existsSync(join(folder, `.s.PGSQL.${PGPORT}`))) ?? 'localhost';
-  return `postgresql:///postgres?${new URLSearchParams({ host, port: PGPORT, user: PGUSER })}`;
+  const port = process.env.PGPORT || '5432';
+  const user = process.env.PGUSER || userInfo().username;
+  const host = process.env.PGHOST || SOCKET_FOLDERS.find((folder) => existsSync(join(folder, `.s.PGSQL.${port}`))) || 'localhost';
+  return `postgresql:///postgres?${new URLSearchParams({ host, port, user })}`;
 }
 
 const serverUrl = () => process.env.DATABASE_URL || localServerUrl();
@@ -21,7 +22,10 @@ const serverUrl = () => process.env.DATABASE_URL || localServerUrl();
 async function onServer(work: (client: Client) => Promise<unknown>): Promise<void> {
   try {
     const client = new Client({ connectionString: serverUrl(), connectionTimeoutMillis: 10_000 });
-    await client.connect().then(() => work(client)).finally(() => client.end());
+    await client
+      .connect()
+      .then(() => work(client))
+      .finally(() => client.end());
   } catch (cause) {
     throw explainDatabaseFailure(cause);
   }

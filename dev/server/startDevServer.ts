@@ -89,7 +89,10 @@ async function sampleTileRoutes(server: FastifyInstance): Promise<void> {
   const tileSchema = z.object({ zoom: index.min(0).max(22), x: index, y: index });
   server.get('/sample-tiles/:zoom/:x/:y.svg', async (request, reply) => {
     const { zoom, x, y } = parseInput(tileSchema, request.params);
-    return reply.type('image/svg+xml').header('cache-control', 'max-age=3600').send(drawSampleTile(zoom, x, y));
+    return reply
+      .type('image/svg+xml')
+      .header('cache-control', 'max-age=3600')
+      .send(drawSampleTile(zoom, x, y));
   });
 }
 

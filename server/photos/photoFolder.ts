@@ -8,6 +8,7 @@ export type PhotoSize = (typeof PHOTO_SIZES)[number];
 export type PhotoFiles = Record<PhotoSize, Buffer>;
 
 export type PhotoFolder = {
+  pathOf(photoId: string, size: PhotoSize): string;
   /** Gives a new id on every call, so that two uploads of one post never write to the same file. */
   save(files: PhotoFiles): Promise<string>;
   read(photoId: string, size: PhotoSize): Promise<Buffer | null>;
@@ -34,10 +35,12 @@ export async function openPhotoFolder(root: string): Promise<PhotoFolder> {
     throw new Error(`Can't write to ${resolve(root)}\nSet PHOTO_DIR to a folder that this user may write to.`, { cause });
   }
 
-  const shelfOf = (photoId: string) => join(root, photoId.slice(0, 2));
+  const shelfOf = (photoId: string) => resolve(root, photoId.slice(0, 2));
   const pathOf = (photoId: string, size: PhotoSize) => join(shelfOf(photoId), `${photoId}.${size}.jpg`);
 
   return {
+    pathOf,
+
     async save(files) {
       const photoId = randomUUID();
       await mkdir(shelfOf(photoId), { recursive: true });

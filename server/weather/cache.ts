@@ -12,7 +12,11 @@ export type CellKey = { upstream: string; cell: string };
 type Claim = { failures: number } | 'busy' | 'settled';
 
 export function readCell(db: Database, key: CellKey) {
-  return db.selectFrom('weather_cells').select(['snapshot', 'refresh_at']).where((eb) => eb.and(key)).executeTakeFirst();
+  return db
+    .selectFrom('weather_cells')
+    .select(['snapshot', 'refresh_at'])
+    .where((eb) => eb.and(key))
+    .executeTakeFirst();
 }
 
 /** Claims the right to call the upstream for a cell. No connection is held during the call itself. */
@@ -20,13 +24,20 @@ export function claimCell(db: Database, key: CellKey, at: Date, until: Date): Pr
   return db.transaction().execute(async (trx) => {
     // Claims take turns, so that the count of calls in flight holds across instances.
     await sql`select pg_advisory_xact_lock(hashtext('weather claims'))`.execute(trx);
-    const inFlight = await trx.selectFrom('weather_cells').select('cell').where('upstream', '=', key.upstream).where('claimed_until', '>', at).execute();
+    const inFlight = await trx
+      .selectFrom('weather_cells')
+      .select('cell')
+      .where('upstream', '=', key.upstream)
+      .where('claimed_until', '>', at)
+      .execute();
     if (inFlight.length >= MOST_CALLS_IN_FLIGHT || inFlight.some(({ cell }) => cell === key.cell)) return 'busy';
 
     const claimed = await trx
       .insertInto('weather_cells')
       .values({ ...key, refresh_at: at, claimed_until: until })
-      .onConflict((conflict) => conflict.columns(['upstream', 'cell']).doUpdateSet({ claimed_until: until }).where('weather_cells.refresh_at', '<=', at))
+      .onConflict((conflict) =>
+        conflict.columns(['upstream', 'cell']).doUpdateSet({ claimed_until: until }).where('weather_cells.refresh_at', '<=', at),
+      )
       .returning('failures')
       .executeTakeFirst();
     return claimed ?? 'settled';
@@ -36,10 +47,17 @@ export function claimCell(db: Database, key: CellKey, at: Date, until: Date): Pr
 export type CallOutcome = Pick<Updateable<Tables['weather_cells']>, 'snapshot' | 'refresh_at' | 'failures'>;
 
 export async function settleCell(db: Database, key: CellKey, outcome: CallOutcome): Promise<void> {
-  await db.updateTable('weather_cells').set({ ...outcome, claimed_until: null }).where((eb) => eb.and(key)).execute();
+  await db
+    .updateTable('weather_cells')
+    .set({ ...outcome, claimed_until: null })
+    .where((eb) => eb.and(key))
+    .execute();
 }
 
 /** Drops the snapshots whose forecast has run out. */
 export async function dropSpentCells(db: Database, at: Date): Promise<void> {
-  await db.deleteFrom('weather_cells').where('refresh_at', '<', addMs(at, -FORECAST_DAYS * DAY_MS)).execute();
+  await db
+    .deleteFrom('weather_cells')
+    .where('refresh_at', '<', addMs(at, -FORECAST_DAYS * DAY_MS))
+    .execute();
 }

@@ -49,7 +49,8 @@ export function createRelay({ db, upstream, now, settings }: ServerParts, log: F
 
   /** Simultaneous requests share one refresh. Its wait for a turn has the same time limit as the call. */
   function joinRefresh(key: CellKey, point: Point): Promise<void> {
-    const shared = refreshes.get(key.cell) ?? inTurn(refresh, key, point, AbortSignal.timeout(timeLimitMs)).finally(() => refreshes.delete(key.cell));
+    const shared =
+      refreshes.get(key.cell) ?? inTurn(refresh, key, point, AbortSignal.timeout(timeLimitMs)).finally(() => refreshes.delete(key.cell));
     refreshes.set(key.cell, shared);
     return shared;
   }

@@ -12,7 +12,10 @@ import type { ServerParts } from '../parts';
 import { createRelay } from './relay';
 
 // Plain coercion would read an empty `lat=` as the equator.
-const decimal = z.string().regex(/^-?\d+(\.\d+)?(e-\d+)?$/, 'Expected a decimal number').transform(Number);
+const decimal = z
+  .string()
+  .regex(/^-?\d+(\.\d+)?(e-\d+)?$/, 'Expected a decimal number')
+  .transform(Number);
 const querySchema = z.object({ lat: decimal.pipe(latitudeSchema), lon: decimal.pipe(longitudeSchema) });
 
 export async function weatherRoutes(server: FastifyInstance, parts: ServerParts): Promise<void> {

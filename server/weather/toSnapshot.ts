@@ -15,7 +15,10 @@ const readings = (min: number, max: number) => z.array(z.number().min(min).max(m
 
 const forecastSchema = z.object({
   timezone: timeZoneSchema,
-  utc_offset_seconds: z.int().min(-DAY_MS / SECOND_MS).max(DAY_MS / SECOND_MS),
+  utc_offset_seconds: z
+    .int()
+    .min(-DAY_MS / SECOND_MS)
+    .max(DAY_MS / SECOND_MS),
   hourly_units: z.object({
     temperature_2m: z.literal('°C'),
     relative_humidity_2m: z.literal('%'),
