@@ -1,6 +1,6 @@
 import type { PinKind } from '@/shared/domain/pin';
 
-export type Glyph = PinKind | 'sighting' | 'home' | 'here';
+export type Glyph = PinKind | 'home' | 'here';
 
 export const GLYPH_BOX = 24;
 export const GLYPH_STROKE = 1.8;
@@ -20,7 +20,6 @@ export const GLYPHS: Record<Glyph, string> = {
   pasture: 'M5 21V6.5L7 4l2 2.5V21zM15 21V6.5L17 4l2 2.5V21zM2 10h3M9 10h6M19 10h3M2 16h3M9 16h6M19 16h3',
   leaf_litter: 'M6.5 17.5C2 9 10 4 20 4c0 10-5 18-13.5 13.5zM3.5 20.5L14 10',
   other: `M12 21.5c-4.5-4.5-7-8-7-11.5a7 7 0 0 1 14 0c0 3.5-2.5 7-7 11.5z${circle(12, 10, 2.3)}`,
-  sighting: `M3 7h4.5L9 4.5h6L16.5 7H21v12H3z${circle(12, 12.5, 3.2)}`,
   home: 'M3 11.5L12 3.5l9 8M5.5 9.5V20H10v-5.5h4V20h4.5V9.5',
   here: `${circle(12, 7.5, 3.5)}M5 20a7 6 0 0 1 14 0z`,
 };

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import type { LarvaStage } from '@/shared/domain/larva';
 import type { Palette } from '@/shared/theme/tokens';
+import type { Mode } from '@stillgrass/contract/mode';
 import { latitudeSchema, longitudeSchema, type Point } from '@stillgrass/contract/point';
 
 import type { Camera } from './camera';
@@ -10,7 +11,7 @@ import type { Glyph } from './glyphs';
 export type MarkerStyle = LarvaStage | 'terrain' | 'sighting' | 'landmark';
 
 /** All that the page learns of a record. Notes and captions never reach it. */
-export type Marker = Point & { id: string; glyph: Glyph; style: MarkerStyle };
+export type Marker = Point & { id: string; glyph: Glyph | Mode; style: MarkerStyle };
 
 export type MarkerChanges = { put: Marker[]; remove: string[] };
 

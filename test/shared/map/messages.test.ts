@@ -8,9 +8,12 @@ test('a long-press arrives with its point and nothing else', () => {
   expect(readPageMessage(text)).toEqual({ type: 'longPress', point: { lat: 1, lon: 2 } });
 });
 
-test.each(['', 'undefined', 'null', '[]', '{"type":"wipe"}', '{"type":"longPress","point":{"lat":1,"lon":200}}'])('%j is ignored', (text) => {
-  expect(readPageMessage(text)).toBeNull();
-});
+test.each(['', 'undefined', 'null', '[]', '{"type":"wipe"}', '{"type":"longPress","point":{"lat":1,"lon":200}}'])(
+  '%j is ignored',
+  (text) => {
+    expect(readPageMessage(text)).toBeNull();
+  },
+);
 
 test('no message makes it throw or lets a point off the globe through', () => {
   const number = fc.oneof({ arbitrary: fc.integer({ min: -200, max: 200 }), weight: 4 }, fc.double(), fc.jsonValue({ maxDepth: 1 }));

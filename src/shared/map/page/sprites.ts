@@ -1,3 +1,4 @@
+import { MODE_GLYPHS } from '@/shared/theme/modeGlyphs';
 import type { Palette } from '@/shared/theme/tokens';
 
 import { GLYPH_BOX, GLYPH_STROKE, GLYPHS } from '../glyphs';
@@ -55,6 +56,11 @@ function drawSprite({ glyph, style }: Marker, palette: Palette): HTMLCanvasEleme
 
   pen.scale(GLYPH_SCALE, GLYPH_SCALE);
   pen.translate(-GLYPH_BOX / 2, -GLYPH_BOX / 2);
-  draw(GLYPHS[glyph], ink);
+  if (glyph === 'mosquito' || glyph === 'tick') {
+    draw(MODE_GLYPHS[glyph].limbs, ink);
+    draw(MODE_GLYPHS[glyph].body, 'transparent', ink);
+  } else {
+    draw(GLYPHS[glyph], ink);
+  }
   return pen.canvas;
 }

@@ -1,0 +1,27 @@
+import { useTranslation } from 'react-i18next';
+
+import { useServices } from '@/shared/services/services';
+import { radius, space } from '@/shared/theme/tokens';
+import { useTheme } from '@/shared/theme/useTheme';
+import { Text } from '@/shared/ui/Text';
+import { Touchable } from '@/shared/ui/Touchable';
+
+const LICENCE_URL = 'https://www.openstreetmap.org/copyright';
+
+export function MapCredit() {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { system } = useServices();
+
+  return (
+    <Touchable
+      role="link"
+      onPress={() => system.openLink(LICENCE_URL)}
+      style={{ alignSelf: 'flex-start', justifyContent: 'flex-end', maxWidth: '100%', padding: space.sm }}
+    >
+      <Text variant="caption" muted style={{ paddingHorizontal: space.sm, borderRadius: radius.sm, backgroundColor: colors.card }}>
+        {t('picker.credit')}
+      </Text>
+    </Touchable>
+  );
+}
