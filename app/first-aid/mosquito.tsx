@@ -1,0 +1,1 @@
+export { MosquitoFirstAidScreen as default } from '@/features/first-aid/MosquitoFirstAidScreen';

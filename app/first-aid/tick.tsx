@@ -1,0 +1,1 @@
+export { TickFirstAidScreen as default } from '@/features/first-aid/TickFirstAidScreen';

@@ -1,0 +1,78 @@
+import { View } from 'react-native';
+
+import type { CalendarDate } from '@/shared/domain/calendar';
+import { type DateRange, weeksOf } from '@/shared/domain/calendarGrid';
+import { useFormat } from '@/shared/i18n/useFormat';
+import { useToday } from '@/shared/state/clock';
+import { radius, space, tint, type Tone } from '@/shared/theme/tokens';
+import { useTheme } from '@/shared/theme/useTheme';
+
+import { Icon, type IconName } from './Icon';
+import { Row, Stack } from './Stack';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+export type DayLook = { label: string; disabled?: boolean; icon?: IconName; tone?: Tone };
+
+type Props = {
+  label: string;
+  range: DateRange;
+  value: CalendarDate;
+  onChange(date: CalendarDate): void;
+  lookOf(date: CalendarDate): DayLook;
+};
+
+/** Days in weeks that start on the user's first weekday. It reaches into its parent's padding, to keep the days wide enough to tap. */
+export function DayGrid({ label, range, value, onChange, lookOf }: Props) {
+  const format = useFormat();
+
+  return (
+    <Stack role="radiogroup" aria-label={label} gap="none" style={{ marginHorizontal: -space.md }}>
+      <Row aria-hidden gap="none" style={{ marginBottom: space.xs }}>
+        {Array.from({ length: 7 }, (_, column) => (
+          <Text key={column} variant="caption" muted center style={{ flex: 1 }}>
+            {format.weekday(format.firstWeekday + column, 'narrow')}
+          </Text>
+        ))}
+      </Row>
+      {weeksOf(range, format.firstWeekday).map((week, row) => (
+        <Row key={row} gap="none" align="stretch">
+          {week.map((date, column) => (
+            <View key={column} style={{ flex: 1, padding: 1 }}>
+              {date && <Day date={date} chosen={date === value} onPress={() => onChange(date)} {...lookOf(date)} />}
+            </View>
+          ))}
+        </Row>
+      ))}
+    </Stack>
+  );
+}
+
+function Day({ date, chosen, onPress, label, disabled, icon, tone }: DayLook & { date: CalendarDate; chosen: boolean; onPress(): void }) {
+  const { colors } = useTheme();
+  const format = useFormat();
+  const isToday = useToday() === date;
+  const resting = tone
+    ? { ground: tint(colors.tone[tone].fill), ink: colors.tone[tone].ink }
+    : { ground: undefined, ink: disabled ? colors.outline : colors.text };
+  const { ground, ink } = chosen ? { ground: colors.accent, ink: colors.onAccent } : resting;
+
+  return (
+    <Touchable
+      role="radio"
+      aria-label={label}
+      aria-checked={chosen}
+      disabled={disabled}
+      onPress={onPress}
+      style={[
+        { flexGrow: 1, alignItems: 'center', borderRadius: radius.md, backgroundColor: ground },
+        isToday && { borderWidth: 1, borderColor: colors.accent },
+      ]}
+    >
+      <Text variant={disabled ? 'body' : 'bodyStrong'} color={ink}>
+        {format.number(Number(date.slice(-2)))}
+      </Text>
+      {icon && <Icon name={icon} size={13} color={ink} />}
+    </Touchable>
+  );
+}
