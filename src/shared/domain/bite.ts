@@ -41,13 +41,6 @@ export function currentDayOf(bite: TickBite, today: CalendarDate): CalendarDate 
   return today < bite.bittenAt ? bite.bittenAt : today;
 }
 
-export type WatchStage = 'watching' | 'ended' | 'closed';
-
-export function watchStageOf(bite: TickBite, today: CalendarDate): WatchStage {
-  if (bite.closed) return 'closed';
-  return today > lastWatchDay(bite) ? 'ended' : 'watching';
-}
-
-export function newestFirst(bites: readonly TickBite[]): TickBite[] {
-  return [...bites].sort((a, b) => daysBetween(a.bittenAt, b.bittenAt));
+export function daysSince(bite: TickBite, today: CalendarDate): number {
+  return dayNumberOf(bite, currentDayOf(bite, today));
 }

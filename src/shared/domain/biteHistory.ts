@@ -16,7 +16,8 @@ export function historyOf(bite: TickBite, today: CalendarDate): HistorySpan[] {
   for (const date of [...days.keys()].sort()) {
     const symptoms = days.get(date) ?? null;
     const previous = spans.at(-1);
-    if (previous?.to === addDays(date, -1) && previous.symptoms?.join() === symptoms?.join()) previous.to = date;
+    const continues = date !== bite.bittenAt && previous?.to === addDays(date, -1);
+    if (continues && previous.symptoms?.join() === symptoms?.join()) previous.to = date;
     else spans.push({ from: date, to: date, symptoms });
   }
   return spans;

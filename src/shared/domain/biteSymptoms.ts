@@ -6,7 +6,9 @@ export function symptomsOn(bite: TickBite, date: CalendarDate): Symptom[] | null
   return bite.symptomLog.find((entry) => entry.date === date)?.symptoms ?? null;
 }
 
-export type DayStatus = 'symptoms' | 'none' | 'unrecorded';
+export const DAY_STATUSES = ['symptoms', 'none', 'unrecorded'] as const;
+
+export type DayStatus = (typeof DAY_STATUSES)[number];
 
 export function dayStatusOf(bite: TickBite, date: CalendarDate): DayStatus {
   const symptoms = symptomsOn(bite, date);
@@ -14,9 +16,10 @@ export function dayStatusOf(bite: TickBite, date: CalendarDate): DayStatus {
   return symptoms.length > 0 ? 'symptoms' : 'none';
 }
 
-/** Any day from the bite to now. A recorded day stays correctable wherever an edit or a flight has left it. */
+/** Any day from the bite to now, and out to any record that an edit or a flight has left beyond them. */
 export function canRecordOn(bite: TickBite, date: CalendarDate, today: CalendarDate): boolean {
-  return (date >= bite.bittenAt && date <= currentDayOf(bite, today)) || symptomsOn(bite, date) !== null;
+  const known = [bite.bittenAt, currentDayOf(bite, today), ...bite.symptomLog.map((entry) => entry.date)];
+  return known.some((day) => day <= date) && known.some((day) => day >= date);
 }
 
 export type Answer = Symptom | 'none';
@@ -38,4 +41,9 @@ export function urgencyOf(bite: TickBite): Urgency | null {
   const recorded = bite.symptomLog.flatMap((entry) => entry.symptoms);
   if (recorded.length === 0) return null;
   return recorded.includes('bleeding') ? 'emergency' : 'facility';
+}
+
+/** Whether ticking this box brings the warning into view: a day's first symptom does, and bleeding always does. */
+export function raisesAlarm(bite: TickBite, date: CalendarDate, answer: Answer): boolean {
+  return answer === 'bleeding' || (answer !== 'none' && dayStatusOf(bite, date) !== 'symptoms');
 }

@@ -18,7 +18,7 @@ export const OpenBites = memo(function OpenBites() {
   const more = open.length > MOST_SHOWN ? t('bites.more', { count: open.length - MOST_SHOWN }) : undefined;
 
   return (
-    <Card caption={t('bites.open')}>
+    <Card caption={t('bites.group.open')}>
       {open.slice(0, MOST_SHOWN).map((bite) => (
         <BiteRow key={bite.id} bite={bite} />
       ))}

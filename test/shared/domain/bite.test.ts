@@ -1,9 +1,10 @@
 import fc from 'fast-check';
 
-import { currentDayOf, dayNumberOf, newestFirst, SYMPTOMS, watchStageOf } from '@/shared/domain/bite';
+import { currentDayOf, dayNumberOf, SYMPTOMS } from '@/shared/domain/bite';
 import { draftOf, latestBiteDate, problemsOf, trimDraft } from '@/shared/domain/biteDraft';
 import { historyOf } from '@/shared/domain/biteHistory';
-import { canRecordOn, dayStatusOf, symptomsOn, urgencyOf, withAnswer } from '@/shared/domain/biteSymptoms';
+import { mostPressingFirst, statusOf } from '@/shared/domain/biteStatus';
+import { canRecordOn, dayStatusOf, raisesAlarm, symptomsOn, urgencyOf, withAnswer } from '@/shared/domain/biteSymptoms';
 import { addDays } from '@/shared/domain/calendar';
 import { aBite } from '@test/support/bites';
 
@@ -12,8 +13,8 @@ const day = (number) => addDays(bite.bittenAt, number);
 
 describe('the watch', () => {
   test('runs to the end of day 30, unless it is closed', () => {
-    expect([0, 30, 31].map((number) => watchStageOf(bite, day(number)))).toEqual(['watching', 'watching', 'ended']);
-    expect(watchStageOf(aBite({ closed: true }), day(3))).toBe('closed');
+    expect([0, 30, 31].map((number) => statusOf(bite, day(number)))).toEqual(['due', 'due', 'ended']);
+    expect(statusOf(aBite({ closed: true }), day(3))).toBe('closed');
   });
 
   test('counts whole days across both clock changes', () => {
@@ -23,13 +24,15 @@ describe('the watch', () => {
 
   test('stays on day 0 when a flight puts today before the bite', () => {
     expect(currentDayOf(bite, day(-1))).toBe(day(0));
-    expect(watchStageOf(bite, day(-1))).toBe('watching');
+    expect(statusOf(bite, day(-1))).toBe('due');
     expect([-1, 0, 1].map((number) => canRecordOn(bite, day(number), day(-1)))).toEqual([false, true, false]);
   });
 
-  test('lists the newest bite first', () => {
+  test('lists a bite with symptoms first, then those still to be recorded today, newest first', () => {
     const later = aBite({ bittenAt: day(2) });
-    expect(newestFirst([bite, later])).toEqual([later, bite]);
+    const recorded = withAnswer(later, day(3), 'none', true);
+    const feverish = withAnswer(bite, day(1), 'fever', true);
+    expect(mostPressingFirst([recorded, bite, later, feverish], day(3))).toEqual([feverish, later, bite, recorded]);
   });
 });
 
@@ -49,6 +52,12 @@ describe('the symptom log', () => {
   test('a day without symptoms neither raises the warning nor lifts it', () => {
     expect(urgencyOf(withAnswer(bite, day(2), 'none', true))).toBeNull();
     expect(urgencyOf(withAnswer(withAnswer(bite, day(1), 'rash', true), day(2), 'none', true))).toBe('facility');
+  });
+
+  test("a day's first symptom raises the alarm, and so does bleeding after it", () => {
+    const feverish = withAnswer(bite, day(1), 'fever', true);
+    expect(['none', 'headache', 'bleeding'].map((answer) => raisesAlarm(feverish, day(1), answer))).toEqual([false, false, true]);
+    expect(raisesAlarm(feverish, day(2), 'headache')).toBe(true);
   });
 
   test('takes missed days and a late rash, but not tomorrow', () => {

@@ -1,0 +1,1 @@
+export { BiteLogScreen as default } from '@/features/bites/BiteLogScreen';

@@ -1,0 +1,1 @@
+export { BiteFormScreen as default } from '@/features/bites/BiteFormScreen';
