@@ -6,18 +6,18 @@ import { SCORE_MAX } from '@/shared/domain/risk/result';
 
 /** Keeps a marker at the plot's edge whole. */
 export const PLOT_INSET = 8;
-const TICK_HOURS = 6;
 
 type Frame = { width: number; height: number; isMirrored: boolean };
 
-/** The hours from the first reading to the last, in columns of six. `share` is each column's part of the width. */
-export function timeColumns(hours: ScoredSpan[]): { from: Date; share: number }[] {
+/** The time from the first reading to the last, in columns. `share` is a column's part of the width; a sliver has no room for a label. */
+export function timeColumns(hours: ScoredSpan[], hoursEach: number): { from: Date; share: number; isLabelled: boolean }[] {
   const start = hours[0]?.from.getTime() ?? 0;
   const length = ((hours.at(-1)?.from.getTime() ?? 0) - start) / HOUR_MS;
-  return Array.from({ length: Math.ceil(length / TICK_HOURS) }, (_, column) => ({
-    from: new Date(start + column * TICK_HOURS * HOUR_MS),
-    share: Math.min(TICK_HOURS, length - column * TICK_HOURS) / length,
-  }));
+  return Array.from({ length: Math.ceil(length / hoursEach) }, (_, column) => {
+    const covered = Math.min(hoursEach, length - column * hoursEach);
+    const from = new Date(start + column * hoursEach * HOUR_MS);
+    return { from, share: covered / length, isLabelled: column === 0 || covered > hoursEach / 2 };
+  });
 }
 
 /** The scale is always 0 to 100, so that a calm day looks calm. A missing hour leaves a gap. */

@@ -26,10 +26,10 @@ test('time runs from right to left when mirrored', () => {
   expect(plotCurve(hoursOf([0, 100]), { ...frame, isMirrored: true }).linePath).toBe('M308,108L8,8');
 });
 
-test('the time axis is labelled every six hours, in columns that fill the width', () => {
-  expect(timeColumns(hoursOf(Array(16).fill(1)))).toEqual([
-    { from: hourOfToday(0), share: 0.4 },
-    { from: hourOfToday(6), share: 0.4 },
-    { from: hourOfToday(12), share: 0.2 },
+test('the time axis fills the width with columns, and labels those that have room', () => {
+  expect(timeColumns(hoursOf(Array(16).fill(1)), 6)).toEqual([
+    { from: hourOfToday(0), share: 0.4, isLabelled: true },
+    { from: hourOfToday(6), share: 0.4, isLabelled: true },
+    { from: hourOfToday(12), share: 0.2, isLabelled: false },
   ]);
 });

@@ -59,5 +59,5 @@ export function mosquitoSteps(hour: IndexedHour, seasonHighC: number | null, tim
 
 /** 100 · T′ · H′ · habitat */
 export function tickSteps(hour: IndexedHour, habitat: Habitat): Step[] {
-  return stepsOf(hour, TICK_COMFORT, [[habitat, HABITAT_FACTORS[habitat]]]);
+  return stepsOf(hour, TICK_COMFORT, [['habitat', HABITAT_FACTORS[habitat]]]);
 }

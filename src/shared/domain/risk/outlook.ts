@@ -14,6 +14,7 @@ export type Caveat = 'heat' | 'mildWinter';
 
 /** A score with everything that has to be read beside it. */
 export type Outlook = RiskResult & {
+  timeZone: string;
   /** The weather that was scored. */
   hour: IndexedHour;
   day: WeatherDay | undefined;
@@ -40,7 +41,8 @@ function outlookOf(input: RiskInput, result: RiskResult, scoredAt: Date): Outloo
   const curve = scoreHoursOn(input, result.date);
   const peak = peakOf(curve.filter(({ to }) => to > input.at));
   const isHigherLevel = peak && LEVEL_FLOORS[levelOf(peak.score)] > result.score;
-  return { ...result, hour, day, curve, peak: isHigherLevel ? peak : null, caveat: caveatOf(result, highC) };
+  const { timeZone } = input.weather;
+  return { ...result, timeZone, hour, day, curve, peak: isHigherLevel ? peak : null, caveat: caveatOf(result, highC) };
 }
 
 /** The estimate for now, whose curve is the next 24 hours. */

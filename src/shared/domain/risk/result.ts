@@ -1,5 +1,4 @@
 import type { CalendarDate } from '@/shared/domain/calendar';
-import type { Habitat } from '@/shared/domain/place';
 import type { Mode } from '@stillgrass/contract/mode';
 
 /** The score at which each level starts. */
@@ -16,9 +15,12 @@ export function levelOf(score: number): Level {
 
 type WeatherFactorKey = 'cold' | 'cool' | 'warm' | 'hot' | 'humid' | 'dry' | 'wind' | 'raining' | 'recentRain' | 'coolSeason';
 
-export type FactorKey = WeatherFactorKey | 'twilight' | 'midday' | Habitat | 'waterPins' | 'terrainPins' | 'sightings' | 'capped';
+export type FactorKey = WeatherFactorKey | 'twilight' | 'midday' | 'habitat' | 'waterPins' | 'terrainPins' | 'sightings' | 'capped';
 
 export type Factor = { labelKey: FactorKey; delta: number };
 
 /** The factors' deltas add up to the score. `date` is on the place's calendar. */
 export type RiskResult = { mode: Mode; score: number; level: Level; factors: Factor[]; date: CalendarDate };
+
+/** What a score is for: this minute, or a forecast day's 12:00. */
+export type Moment = 'now' | 'midday';

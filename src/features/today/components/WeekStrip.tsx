@@ -1,0 +1,87 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { weekdayOf } from '@/shared/domain/calendar';
+import { placeDateAt } from '@/shared/domain/placeClock';
+import type { ScoredSpan } from '@/shared/domain/risk/curve';
+import type { Outlook } from '@/shared/domain/risk/outlook';
+import { levelOf } from '@/shared/domain/risk/result';
+import { useFormat } from '@/shared/i18n/useFormat';
+import { useRiskWords } from '@/shared/i18n/useRiskWords';
+import { radius, space, tint } from '@/shared/theme/tokens';
+import { useTheme } from '@/shared/theme/useTheme';
+import { Icon } from '@/shared/ui/Icon';
+import { Score } from '@/shared/ui/Score';
+import { Row, Stack } from '@/shared/ui/Stack';
+import { Strip } from '@/shared/ui/Strip';
+import { Text } from '@/shared/ui/Text';
+import { Touchable } from '@/shared/ui/Touchable';
+
+type Props = { week: Outlook[]; now: Date; placeId: string };
+
+const cell = { flexGrow: 1, minWidth: 96, justifyContent: 'space-between', borderWidth: 1, borderRadius: radius.md } as const;
+
+function PeakFoot({ peak, timeZone }: { peak: ScoredSpan; timeZone: string }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const level = levelOf(peak.score);
+  const { fill, ink } = useTheme().colors.tone[level];
+  return (
+    <Stack align="center" gap="none" style={{ padding: space.xs, backgroundColor: tint(fill) }}>
+      <Row gap="none">
+        <Icon name="arrow-up" size={13} color={ink} />
+        <Text variant="captionStrong" color={ink}>
+          {t(`risk.level.${level}`)}
+        </Text>
+      </Row>
+      <Text variant="caption" color={ink}>
+        {format.time(peak.from, timeZone)}
+      </Text>
+    </Stack>
+  );
+}
+
+function DayCell({ day, now, placeId }: Omit<Props, 'week'> & { day: Outlook }) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const format = useFormat();
+  const words = useRiskWords();
+  const { date, peak, timeZone } = day;
+
+  return (
+    <Touchable
+      aria-label={[format.date(date, 'long'), words.score(day, 'midday'), peak ? words.peak(peak, timeZone) : ''].join('\n')}
+      onPress={() => router.navigate({ pathname: `/day/${date}`, params: { placeId } })}
+      style={[cell, { borderColor: colors.border, backgroundColor: colors.card }]}
+    >
+      <Stack gap="none" style={{ padding: space.sm }}>
+        <Text variant="captionStrong" center>
+          {date === placeDateAt(timeZone, now) ? t('common.today') : format.weekday(weekdayOf(date), 'short')}
+        </Text>
+        <Score shape="cell" moment="midday" result={day} />
+      </Stack>
+      {peak && <PeakFoot peak={peak} timeZone={timeZone} />}
+    </Touchable>
+  );
+}
+
+export function WeekStrip({ week, ...rest }: Props) {
+  const { t } = useTranslation();
+  return (
+    <Stack gap="sm">
+      <Row wrap justify="space-between">
+        <Text role="heading" aria-level={2} variant="subheading">
+          {t('today.week.title')}
+        </Text>
+        <Text variant="caption" muted>
+          {t('risk.moment.midday')}
+        </Text>
+      </Row>
+      <Strip role="group" aria-label={t('today.week.title')}>
+        {week.map((day) => (
+          <DayCell key={day.date} day={day} {...rest} />
+        ))}
+      </Strip>
+    </Stack>
+  );
+}

@@ -1,0 +1,52 @@
+import { useTranslation } from 'react-i18next';
+
+import { weekdayOf, type CalendarDate } from '@/shared/domain/calendar';
+import { useFormat } from '@/shared/i18n/useFormat';
+import { radius, space, TOUCH_TARGET } from '@/shared/theme/tokens';
+import { useTheme } from '@/shared/theme/useTheme';
+
+import { Stack } from './Stack';
+import { Strip } from './Strip';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+type Props = { dates: CalendarDate[]; value: CalendarDate; onChange(date: CalendarDate): void };
+
+const tile = { flexGrow: 1, minWidth: TOUCH_TARGET, alignItems: 'center', padding: space.xs, borderRadius: radius.md } as const;
+
+/** One of the forecast's days, with the chosen one spelled out beneath. */
+export function WeekdayChoice({ dates, value, onChange }: Props) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { colors } = useTheme();
+
+  return (
+    <Stack gap="sm">
+      <Strip role="radiogroup" aria-label={t('today.week.chooseDay')} gap="none">
+        {dates.map((date) => {
+          const chosen = date === value;
+          return (
+            <Touchable
+              key={date}
+              role="radio"
+              aria-label={format.date(date, 'long')}
+              aria-checked={chosen}
+              onPress={() => onChange(date)}
+              style={[tile, chosen && { backgroundColor: colors.accent }]}
+            >
+              <Text variant="caption" color={chosen ? colors.onAccent : colors.muted}>
+                {format.weekday(weekdayOf(date), 'short')}
+              </Text>
+              <Text variant="subheading" color={chosen ? colors.onAccent : colors.text}>
+                {format.number(new Date(date).getUTCDate())}
+              </Text>
+            </Touchable>
+          );
+        })}
+      </Strip>
+      <Text muted center>
+        {format.date(value, 'long')}
+      </Text>
+    </Stack>
+  );
+}
