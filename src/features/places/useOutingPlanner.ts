@@ -22,7 +22,7 @@ export function useOutingPlanner(suggested: Suggestion) {
   const outings = useRecords(outingsTable);
   const today = useToday();
   const places = usePlaces();
-  const [placeId, choosePlace] = useState(suggested.placeId ?? places[1]?.id);
+  const [placeId, choosePlace] = useState(suggested.placeId ?? (places[1] ?? places[0]).id);
   const [chosenDate, chooseDate] = useState(suggested.date);
   const place = usePlace(placeId);
   const week = useOutingWeek(place);
