@@ -61,6 +61,10 @@ export function toNewPost({ id, mode, caption, locale, districtKey, cell, lat, l
   return { id, mode, caption, locale, districtKey, cell, lat, lon, photo };
 }
 
+export function unsentOf(posts: OwnPost[]): OwnPost[] {
+  return posts.filter((post) => post.syncState !== 'sent');
+}
+
 export function mayBeOnServer(posts: OwnPost[], errands: Errand[]): boolean {
   return posts.some((post) => post.mayHaveArrived) || errands.some((errand) => errand.kind === 'delete');
 }

@@ -1,4 +1,4 @@
-import { queryOptions, useQuery } from '@tanstack/react-query';
+import { queryOptions, useQuery, type QueryClient } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
 import { MINUTE_MS } from '@/shared/domain/calendar';
@@ -10,12 +10,13 @@ import { useServices } from '@/shared/services/services';
 import { useNow } from '@/shared/state/clock';
 import { useModeration } from '@/shared/state/moderation';
 import { ownPostsTable } from '@/shared/storage/ownPosts';
+import { FEED_PAGE_MAX } from '@stillgrass/contract/limits';
 import type { Mode } from '@stillgrass/contract/mode';
 import type { Post } from '@stillgrass/contract/posts';
 
 import { useRecords } from './records';
 
-export const POSTS_FRESH_MS = 30 * MINUTE_MS;
+const POSTS_FRESH_MS = 30 * MINUTE_MS;
 
 const LAUNCHED_AT = Date.now();
 
@@ -33,6 +34,15 @@ export function sightingsQuery(community: CommunityApi, scope: FeedScope) {
     meta: { saved: true },
     staleTime: ({ state }) => (state.dataUpdatedAt < LAUNCHED_AT ? 0 : POSTS_FRESH_MS),
   });
+}
+
+/** After a block, a list that was cut short has room for older posts, which only a whole read reaches. */
+export function refillSightings(queryClient: QueryClient): void {
+  for (const [queryKey, saved] of queryClient.getQueriesData<Sightings>({ queryKey: ['sightings'] })) {
+    if (!saved || saved.posts.length < FEED_PAGE_MAX) continue;
+    queryClient.setQueryData<Sightings>(queryKey, { ...saved, wholeReadAt: new Date(0).toISOString() });
+    queryClient.invalidateQueries({ queryKey });
+  }
 }
 
 /** What the user may see of a listing. The array keeps its identity as the minutes pass, until a post expires. */

@@ -11,7 +11,11 @@ export type BlockedAuthor = z.infer<typeof blockedAuthorSchema>;
 
 export const useModeration = createSavedStore(
   'moderation',
-  z.object({ hiddenPostIds: z.array(z.string()).catch([]), blockedAuthors: z.array(blockedAuthorSchema).catch([]) }),
+  z.object({
+    hiddenPostIds: z.array(z.string()).catch([]),
+    blockedAuthors: z.array(blockedAuthorSchema).catch([]),
+    rulesAccepted: z.boolean().catch(false),
+  }),
 );
 
 export async function hidePost(id: string): Promise<void> {
@@ -30,4 +34,8 @@ export async function blockAuthorOf({ authorId: id, caption }: Post): Promise<vo
 
 export async function unblockAuthor(id: string): Promise<void> {
   await useModeration.setState({ blockedAuthors: blockedExcept(id) });
+}
+
+export async function acceptRules(): Promise<void> {
+  await useModeration.setState({ rulesAccepted: true });
 }

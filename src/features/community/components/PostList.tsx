@@ -1,0 +1,37 @@
+import { useState } from 'react';
+import { FlatList, type FlatListProps } from 'react-native';
+
+import type { OwnPost } from '@/shared/domain/outbox';
+import { useRecords } from '@/shared/queries/records';
+import { ownPostsTable } from '@/shared/storage/ownPosts';
+import { pageContent } from '@/shared/ui/PageBody';
+import type { Post } from '@stillgrass/contract/posts';
+
+import { PostCard } from './PostCard';
+import { PostOptions } from './PostOptions';
+import { UnsentCard } from './UnsentCard';
+
+type Props = { unsent: OwnPost[]; posts: Post[] } & Omit<FlatListProps<OwnPost | Post>, 'data' | 'renderItem'>;
+
+export function PostList({ unsent, posts, ...list }: Props) {
+  const ownIds = new Set(useRecords(ownPostsTable).map(({ id }) => id));
+  const [chosen, setChosen] = useState<Post | null>(null);
+
+  return (
+    <>
+      <FlatList
+        data={[...unsent, ...posts]}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) =>
+          'syncState' in item ? <UnsentCard post={item} /> : <PostCard post={item} isOwn={ownIds.has(item.id)} onOptions={setChosen} />
+        }
+        // Each drawn row downloads a thumbnail, so few are drawn beyond the screen.
+        initialNumToRender={3}
+        windowSize={5}
+        contentContainerStyle={pageContent}
+        {...list}
+      />
+      {chosen && <PostOptions post={chosen} isOwn={ownIds.has(chosen.id)} onClose={() => setChosen(null)} />}
+    </>
+  );
+}

@@ -1,0 +1,53 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { requeuePost, type OwnPost } from '@/shared/domain/outbox';
+import { put, remove, useRecordWriter } from '@/shared/queries/records';
+import { refillSightings } from '@/shared/queries/sightings';
+import { useServices } from '@/shared/services/services';
+import { updateDraft } from '@/shared/state/draft';
+import { blockAuthorOf, hidePost, unblockAuthor, unhidePost } from '@/shared/state/moderation';
+import { showToast } from '@/shared/state/toast';
+import { errandsTable } from '@/shared/storage/errands';
+import { ownPostsTable } from '@/shared/storage/ownPosts';
+import type { Post } from '@stillgrass/contract/posts';
+
+import { pointOf } from './postPlace';
+
+/** Each takes effect on the phone at once. The outbox tells the server when it can. */
+export function usePostActions() {
+  const { t } = useTranslation();
+  const { photos } = useServices();
+  const queryClient = useQueryClient();
+  const write = useRecordWriter();
+  const offerUndo = (message: string, onPress: () => void) => showToast({ message, action: { label: t('common.action.undo'), onPress } });
+
+  return {
+    async report({ id }: Post) {
+      await write(put(errandsTable, { id, kind: 'report' }));
+      await hidePost(id);
+      showToast({ message: t('community.menu.report.done') });
+    },
+    async hide({ id }: Post) {
+      await hidePost(id);
+      offerUndo(t('community.menu.hide.done'), () => unhidePost(id));
+    },
+    async block(post: Post) {
+      await blockAuthorOf(post);
+      refillSightings(queryClient);
+      offerUndo(t('community.menu.block.done'), () => unblockAuthor(post.authorId));
+    },
+    /** Always tells the server, since the post may be on its way there at this moment. */
+    async deleteOwn(id: string) {
+      await write(remove(ownPostsTable, id), put(errandsTable, { id, kind: 'delete' }));
+      await Promise.all([hidePost(id), photos.remove(id)]);
+    },
+    retry: (post: OwnPost) => write(put(ownPostsTable, requeuePost(post))),
+    async reopen(post: OwnPost) {
+      await updateDraft({ photoId: post.id, mode: post.mode, caption: post.caption, point: pointOf(post) });
+      await write(remove(ownPostsTable, post.id));
+      router.navigate('/posts/new');
+    },
+  };
+}
