@@ -21,3 +21,5 @@ export const GENUS_NAMES: Record<Genus, string> = {
   amblyomma: 'Amblyomma',
   rhipicephalus: 'Rhipicephalus',
 };
+
+export const isMosquito = (genus: Genus): genus is MosquitoGenus => GENERA.mosquito.includes(genus);

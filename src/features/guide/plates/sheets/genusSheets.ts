@@ -74,13 +74,13 @@ export const GENUS_SHEETS: Record<Genus, () => Sheet> = {
     }),
   ixodes: () =>
     layOut(drawTick(TICKS.ixodes), {
-      height: 272, origin: [130, 90], unitsPerMm: 47,
+      height: 278, origin: [130, 90], unitsPerMm: 47,
       callouts: [
         { mark: 'darkShield', on: 'shield', at: [270, 118] },
         { mark: 'orangeBody', on: 'rearEdge', at: [142, 246] },
         { mark: 'longMouth', on: 'palps', at: [110, 24] },
       ],
-      insets: [{ mark: 'nymph', figure: drawTick(IXODES_NYMPH), origin: [264, 198], at: [264, 160] }],
+      insets: [{ mark: 'nymph', figure: drawTick(IXODES_NYMPH), origin: [268, 204], at: [268, 166] }],
     }),
   dermacentor: () =>
     layOut(drawTick(TICKS.dermacentor), {
@@ -95,7 +95,7 @@ export const GENUS_SHEETS: Record<Genus, () => Sheet> = {
     layOut(drawTick(TICKS.amblyomma), {
       height: 280, origin: [160, 94], unitsPerMm: 35,
       callouts: [
-        { mark: 'paleSpot', on: 'spot', at: [274, 232] },
+        { mark: 'paleSpot', on: 'spot', at: [296, 166] },
         { mark: 'longMouth', on: 'palps', at: [130, 26] },
         { mark: 'groovedEdge', on: 'rearEdge', at: [176, 258] },
       ],
