@@ -1,5 +1,4 @@
-import { memo, useId } from 'react';
-import type { ReactNode } from 'react';
+import { memo, useId, type ReactNode } from 'react';
 import { Defs, G, Path, RadialGradient, Stop } from 'react-native-svg';
 
 import { pigments } from '@/shared/theme/tokens';

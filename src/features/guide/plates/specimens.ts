@@ -38,7 +38,14 @@ export const MOSQUITOES: Record<MosquitoGenus, Specimen<Mosquito & { siphon: Sip
     species: 'Anopheles gambiae',
     lengthMm: 5,
     stance: 'tilted',
-    palps: { length: PROBOSCIS_LENGTH, paleBands: [[0.36, 0.41], [0.62, 0.67], [0.86, 1]] },
+    palps: {
+      length: PROBOSCIS_LENGTH,
+      paleBands: [
+        [0.36, 0.41],
+        [0.62, 0.67],
+        [0.86, 1],
+      ],
+    },
     thorax: { colour: tan, silverMarks: false },
     abdomen: { shape: 'slender', colour: tan },
     wing: 'spotted',

@@ -1,4 +1,3 @@
-import { describe, expect, test } from '@jest/globals';
 import fc from 'fast-check';
 
 import { limb, onLimb, tapering, walk } from '@/features/guide/plates/geometry/limbs';
@@ -56,7 +55,9 @@ test('half an outline is completed without repeating the points on its axis', ()
 test('texture stays inside its ellipse', () => {
   fc.assert(
     fc.property(point, size, size, size, (centre, radiusX, radiusY, count) => {
-      const reaches = strew(centre, radiusX, radiusY, count).map(([x, y]) => Math.hypot((x - centre[0]) / radiusX, (y - centre[1]) / radiusY));
+      const reaches = strew(centre, radiusX, radiusY, count).map(([x, y]) =>
+        Math.hypot((x - centre[0]) / radiusX, (y - centre[1]) / radiusY),
+      );
 
       expect(reaches).toHaveLength(count);
       expect(Math.max(...reaches)).toBeLessThan(1);

@@ -1,20 +1,13 @@
 import { pigments } from '@/shared/theme/tokens';
 
-import type { Figure } from './figure';
-import { lines } from './figure';
-import type { MosquitoAbdomen } from './mosquitoAbdomen';
-import { drawMosquitoAbdomen } from './mosquitoAbdomen';
-import type { MosquitoPalps } from './mosquitoHead';
-import { drawMosquitoHead } from './mosquitoHead';
-import type { MosquitoLegs, Stance } from './mosquitoLegs';
-import { drawMosquitoLegs, STANCES } from './mosquitoLegs';
-import type { MosquitoThorax } from './mosquitoThorax';
-import { drawMosquitoThorax } from './mosquitoThorax';
-import type { MosquitoWing } from './mosquitoWing';
-import { drawFarWing, drawMosquitoWing, WING_SPOT } from './mosquitoWing';
+import { lines, type Figure } from './figure';
+import { drawMosquitoAbdomen, type MosquitoAbdomen } from './mosquitoAbdomen';
+import { drawMosquitoHead, type MosquitoPalps } from './mosquitoHead';
+import { drawMosquitoLegs, STANCES, type MosquitoLegs, type Stance } from './mosquitoLegs';
+import { drawMosquitoThorax, type MosquitoThorax } from './mosquitoThorax';
+import { drawFarWing, drawMosquitoWing, WING_SPOT, type MosquitoWing } from './mosquitoWing';
 import { ray } from '../geometry/paths';
-import type { Placement, Vec } from '../geometry/vectors';
-import { ORIGIN, place, spread } from '../geometry/vectors';
+import { ORIGIN, place, spread, type Placement, type Vec } from '../geometry/vectors';
 
 export type Mosquito = {
   /** From the face to the tip of the abdomen. */
@@ -57,7 +50,14 @@ export function drawMosquito({ lengthMm, stance, palps, thorax, abdomen, wing, l
       hindFoot: nearLegs.landmark,
     },
     parts: [
-      () => [lines(spread(-360, 520, 45).map((x) => ray([x, surface + 2], 125, 18)), pigments.tan, 1.5, 0.6)],
+      () => [
+        lines(
+          spread(-360, 520, 45).map((x) => ray([x, surface + 2], 125, 18)),
+          pigments.tan,
+          1.5,
+          0.6,
+        ),
+      ],
       lines(ray([-380, surface + 2], 0, 910), pigments.tan, 3),
       ...drawMosquitoLegs(legs, stance, 'far').parts,
       {

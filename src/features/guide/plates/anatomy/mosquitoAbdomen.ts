@@ -3,8 +3,7 @@ import { pigments } from '@/shared/theme/tokens';
 import { lines, volume, wash } from './figure';
 import { band, bristles, limb, onLimb, onSegment, sleeve } from '../geometry/limbs';
 import { curve, ray } from '../geometry/paths';
-import type { Vec } from '../geometry/vectors';
-import { spread, strew } from '../geometry/vectors';
+import { spread, strew, type Vec } from '../geometry/vectors';
 
 export type MosquitoAbdomen = { shape: keyof typeof WIDTHS; colour: string; bands?: string; belly?: string };
 
@@ -29,11 +28,32 @@ export function drawMosquitoAbdomen({ shape, colour, bands, belly }: MosquitoAbd
   return {
     landmark: onLimb(segments, 7.2),
     parts: [
-      () => [lines(segments.flatMap((segment) => bristles(segment, 3, 13, 40)), pigments.umber, 0.9, 0.8)],
+      () => [
+        lines(
+          segments.flatMap((segment) => bristles(segment, 3, 13, 40)),
+          pigments.umber,
+          0.9,
+          0.8,
+        ),
+      ],
       ...volume(sleeve(segments), colour, 2, [
         ...(belly ? [wash(sleeve(segments, [0.45, 1]), belly, 0.85)] : []),
-        () => [lines(scales.map((scale) => ray(scale, 0, 5)), pigments.straw, 1.2, 0.22)],
-        ...(bands ? [wash(segments.slice(1, -1).map((segment) => band(segment, [0, 0.32])), bands)] : []),
+        () => [
+          lines(
+            scales.map((scale) => ray(scale, 0, 5)),
+            pigments.straw,
+            1.2,
+            0.22,
+          ),
+        ],
+        ...(bands
+          ? [
+              wash(
+                segments.slice(1, -1).map((segment) => band(segment, [0, 0.32])),
+                bands,
+              ),
+            ]
+          : []),
         lines(seams, pigments.ink, 1.6, 0.8),
       ]),
     ],

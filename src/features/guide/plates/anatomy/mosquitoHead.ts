@@ -1,11 +1,9 @@
 import { pigments } from '@/shared/theme/tokens';
 
 import { inked, lines, volume, wash } from './figure';
-import type { Segment, Span } from '../geometry/limbs';
-import { band, club, onSegment } from '../geometry/limbs';
+import { band, club, onSegment, type Segment, type Span } from '../geometry/limbs';
 import { blob, curve, dots, oval, ray } from '../geometry/paths';
-import type { Vec } from '../geometry/vectors';
-import { heading, onArc, points, spread, strew } from '../geometry/vectors';
+import { heading, onArc, points, spread, strew, type Vec } from '../geometry/vectors';
 
 export type MosquitoPalps = { length: number; paleBands: Span[] };
 
@@ -21,7 +19,9 @@ const ANTENNA_TIPS = points('-164,-98 -126,-134');
 function antenna(tip: Vec) {
   const pull: Vec = [tip[0] * 0.65, tip[1] * 0.45];
   const joints = spread(0, 1, 14).map((share) => onArc(ANTENNA_ROOT, pull, tip, share));
-  const whorls = joints.slice(1).flatMap((joint, index) => [-50, 50].map((side) => ray(joint, heading(ANTENNA_ROOT, joint) + side, 19 - index * 0.7)));
+  const whorls = joints
+    .slice(1)
+    .flatMap((joint, index) => [-50, 50].map((side) => ray(joint, heading(ANTENNA_ROOT, joint) + side, 19 - index * 0.7)));
   return { shaft: curve(joints), whorls };
 }
 
@@ -33,8 +33,18 @@ export function drawMosquitoHead(colour: string, mouthColour: string, palps: Mos
   return {
     landmark: onSegment(palp, 0.78),
     parts: [
-      lines(antennae.map(({ shaft }) => shaft), pigments.umber, 3),
-      () => [lines(antennae.flatMap(({ whorls }) => whorls), pigments.umber, 1)],
+      lines(
+        antennae.map(({ shaft }) => shaft),
+        pigments.umber,
+        3,
+      ),
+      () => [
+        lines(
+          antennae.flatMap(({ whorls }) => whorls),
+          pigments.umber,
+          1,
+        ),
+      ],
       inked([band(PROBOSCIS), club(PROBOSCIS_TIP), club(palp)], mouthColour, 1.5),
       ...palps.paleBands.map((span) => inked(band(palp, span), pigments.chalk, 1.2)),
       ...volume(oval([0, 0], 35, 33), colour, 2),

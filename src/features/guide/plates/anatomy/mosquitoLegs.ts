@@ -1,11 +1,9 @@
 import { pigments } from '@/shared/theme/tokens';
 
 import { lines, wash } from './figure';
-import type { Segment } from '../geometry/limbs';
-import { band, bristles, limb, onLimb, tapering } from '../geometry/limbs';
+import { band, bristles, limb, onLimb, tapering, type Segment } from '../geometry/limbs';
 import { oval } from '../geometry/paths';
-import type { Vec } from '../geometry/vectors';
-import { ORIGIN, place, points, spread } from '../geometry/vectors';
+import { ORIGIN, place, points, spread, type Vec } from '../geometry/vectors';
 
 export type MosquitoLegs = { colour: string; pattern: keyof typeof PALE_MARKS };
 
@@ -50,7 +48,8 @@ const kneeSpots = (leg: Segment[]) => leg.slice(0, 2).map((segment) => band(segm
 
 const PALE_MARKS = {
   plain: kneeSpots,
-  speckled: (leg: Segment[]) => leg.slice(0, 3).flatMap((segment) => spread(0.25, 0.97, 5).map((along) => band(segment, [along, along + 0.03]))),
+  speckled: (leg: Segment[]) =>
+    leg.slice(0, 3).flatMap((segment) => spread(0.25, 0.97, 5).map((along) => band(segment, [along, along + 0.03]))),
   /** Each ring lies at the base of a foot segment. The hind foot has the most, and its last segment is all white. */
   ringed: (leg: Segment[], isHind: boolean) => [
     ...kneeSpots(leg).slice(0, 1),
@@ -75,7 +74,14 @@ export function drawMosquitoLegs({ colour, pattern }: MosquitoLegs, stance: Stan
       wash([...outlines, ...knees], colour, opacity),
       wash(paleMarks, pattern === 'ringed' ? pigments.chalk : pigments.straw),
       lines(outlines, pigments.ink, 1.4, opacity),
-      () => [lines(legs.flatMap((leg) => leg.slice(0, 3)).flatMap((segment) => bristles(segment, 5, 8, 28)), pigments.ink, 0.9, opacity)],
+      () => [
+        lines(
+          legs.flatMap((leg) => leg.slice(0, 3)).flatMap((segment) => bristles(segment, 5, 8, 28)),
+          pigments.ink,
+          0.9,
+          opacity,
+        ),
+      ],
     ],
   };
 }

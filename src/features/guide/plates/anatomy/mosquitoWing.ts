@@ -1,11 +1,9 @@
 import { pigments } from '@/shared/theme/tokens';
 
-import type { Part } from './figure';
-import { lines, wash } from './figure';
+import { lines, wash, type Part } from './figure';
 import { limb, onSegment } from '../geometry/limbs';
 import { blob, curve, ray } from '../geometry/paths';
-import type { Vec } from '../geometry/vectors';
-import { heading, points, spread } from '../geometry/vectors';
+import { distance, heading, points, spread, type Vec } from '../geometry/vectors';
 
 export type MosquitoWing = 'clear' | 'spotted';
 
@@ -27,7 +25,17 @@ const VEINS = [
 
 /** Blocks of dark scales: the large ones lie along the front edge, the small ones on the veins. */
 const EDGE_SPOTS = ['48,-12 78,-17', '112,-20 168,-24', '202,-25 238,-24', '266,-21 288,-16'].map(points);
-const VEIN_SPOTS = ['166,-7 190,-5', '224,-7 246,-7', '100,5 128,8', '212,15 240,18', '136,22 160,27', '52,21 72,28', '272,9 292,10', '214,31 232,36', '104,40 120,45'].map(points);
+const VEIN_SPOTS = [
+  '166,-7 190,-5',
+  '224,-7 246,-7',
+  '100,5 128,8',
+  '212,15 240,18',
+  '136,22 160,27',
+  '52,21 72,28',
+  '272,9 292,10',
+  '214,31 232,36',
+  '104,40 120,45',
+].map(points);
 
 export const WING_SPOT: Vec = [140, -22];
 
@@ -36,9 +44,12 @@ const wingOutline = () => blob([...FRONT_EDGE, ...REAR_EDGE]);
 /** A wing that runs along x from its root at the origin. */
 export function drawMosquitoWing(pattern: MosquitoWing): Part[] {
   const outline = wingOutline();
-  const fringe = () => limb(REAR_EDGE.slice(0, -1), () => 0).flatMap((edge) =>
-    spread(0, 0.9, 10).map((along) => ray(onSegment(edge, along), heading(edge.from, edge.to) - 125, 10)),
-  );
+  const fringe = () =>
+    limb(REAR_EDGE.slice(0, -1), () => 0).flatMap((edge) =>
+      spread(0, 0.9, Math.ceil(distance(edge.from, edge.to) / 5)).map((along) =>
+        ray(onSegment(edge, along), heading(edge.from, edge.to) - 105, 11),
+      ),
+    );
   const spots = [
     lines(curve(points('30,-9 60,-15 150,-24 240,-25 296,-14')), pigments.straw, 11),
     lines(EDGE_SPOTS.map(curve), pigments.ink, 12),
@@ -56,4 +67,7 @@ export function drawMosquitoWing(pattern: MosquitoWing): Part[] {
 }
 
 /** The wing behind the body is only hinted at, so that it hides nothing. */
-export const drawFarWing = (): Part[] => [wash(wingOutline(), pigments.water, 0.45), lines([wingOutline(), ...VEINS.map(curve)], pigments.umber, 1.4, 0.3)];
+export const drawFarWing = (): Part[] => [
+  wash(wingOutline(), pigments.water, 0.45),
+  lines([wingOutline(), ...VEINS.map(curve)], pigments.umber, 1.4, 0.3),
+];

@@ -1,16 +1,11 @@
 import { pigments } from '@/shared/theme/tokens';
 
-import type { Figure } from './figure';
-import { lines, volume } from './figure';
-import type { TickLegs } from './tickLegs';
-import { drawTickLegs } from './tickLegs';
-import type { TickMouth } from './tickMouth';
-import { BASE_HEIGHT, drawTickMouth } from './tickMouth';
-import type { TickShield } from './tickShield';
-import { drawTickShield } from './tickShield';
+import { lines, volume, type Figure } from './figure';
+import { drawTickLegs, type TickLegs } from './tickLegs';
+import { BASE_HEIGHT, drawTickMouth, type TickMouth } from './tickMouth';
+import { drawTickShield, type TickShield } from './tickShield';
 import { blob, curve, dots, polyline, ray } from '../geometry/paths';
-import type { Vec } from '../geometry/vectors';
-import { bothSides, heading, mirror, ORIGIN, points, spread, step, stretch, strew, symmetric } from '../geometry/vectors';
+import { bothSides, heading, mirror, ORIGIN, points, spread, step, stretch, strew, symmetric, type Vec } from '../geometry/vectors';
 
 /** Lengths are hundredths of the body, which runs from the shoulders at the origin down to the rear edge. */
 export type Tick = {
@@ -63,12 +58,17 @@ export function drawTick(tick: Tick): Figure<TickLandmark> {
     parts: [
       ...legParts.parts,
       ...volume(outline, body.colour, 0.7, [
-        () => [lines(furrows, pigments.ink, 3.2, 0.14),
-lines(furrows, pigments.ink, 0.7, 0.45),
-lines(grooves, pigments.straw, 2.2, 0.22)],
+        () => [lines(furrows, pigments.ink, 3.2, 0.14), lines(furrows, pigments.ink, 0.7, 0.45), lines(grooves, pigments.straw, 2.2, 0.22)],
         lines(grooves, pigments.ink, 0.8, 0.75),
-        () => [lines(dots(pores(150)), pigments.ink, 0.55, 0.35),
-lines(pores(46).map((pore) => ray(pore, heading(ORIGIN, pore), 1.8)), pigments.straw, 0.3, 0.6)],
+        () => [
+          lines(dots(pores(150)), pigments.ink, 0.55, 0.35),
+          lines(
+            pores(46).map((pore) => ray(pore, heading(ORIGIN, pore), 1.8)),
+            pigments.straw,
+            0.3,
+            0.6,
+          ),
+        ],
       ]),
       ...shieldParts.parts,
       ...mouthParts.parts,

@@ -1,11 +1,9 @@
 import { pigments } from '@/shared/theme/tokens';
 
 import { inked, lines, wash } from './figure';
-import type { Segment } from '../geometry/limbs';
-import { band, bristles, club, limb, onLimb, onSegment, tapering, walk } from '../geometry/limbs';
+import { band, bristles, club, limb, onLimb, onSegment, tapering, walk, type Segment } from '../geometry/limbs';
 import { oval, polyline, ray } from '../geometry/paths';
-import type { Vec } from '../geometry/vectors';
-import { heading, mirror, step } from '../geometry/vectors';
+import { heading, mirror, step, type Vec } from '../geometry/vectors';
 
 export type TickLegs = { length: number; width: number; colour: string; rings?: string };
 
@@ -32,7 +30,10 @@ const THIRD_RIGHT_LEG = 4;
 export function drawTickLegs({ length, width, colour, rings }: TickLegs, bodyHalfWidth: number) {
   const legs = PAIRS.flatMap((pair) => {
     const hip: Vec = [pair.hipX * bodyHalfWidth, pair.hipY];
-    const joints = walk(hip, SEGMENTS.map(({ share, bend }) => [pair.angle + bend * pair.curl, share * pair.length * length]));
+    const joints = walk(
+      hip,
+      SEGMENTS.map(({ share, bend }) => [pair.angle + bend * pair.curl, share * pair.length * length]),
+    );
     return [joints, joints.map(mirror)].map((side) => limb(side, (share) => tapering(width, width * 0.3)(share ** 1.8)));
   });
   const segments = legs.flat();
@@ -45,13 +46,37 @@ export function drawTickLegs({ length, width, colour, rings }: TickLegs, bodyHal
     legs,
     landmark: onLimb(segments, THIRD_RIGHT_LEG * SEGMENTS.length + 2.85, -1),
     parts: [
-      () => [inked(feet.map(({ toe, angle }) => oval(step(toe, angle, 3), 1.2)), pigments.straw, 0.3),
-lines(feet.flatMap(({ toe, angle }) => [-22, 22].map((side) => ray(toe, angle + side, 4.6))), pigments.ink, 0.45)],
+      () => [
+        inked(
+          feet.map(({ toe, angle }) => oval(step(toe, angle, 3), 1.2)),
+          pigments.straw,
+          0.3,
+        ),
+        lines(
+          feet.flatMap(({ toe, angle }) => [-22, 22].map((side) => ray(toe, angle + side, 4.6))),
+          pigments.ink,
+          0.45,
+        ),
+      ],
       wash(outlines, colour),
-      ...(rings ? [wash(ringed.map((segment) => band(segment, [0.68, 0.98])), rings)] : []),
+      ...(rings
+        ? [
+            wash(
+              ringed.map((segment) => band(segment, [0.68, 0.98])),
+              rings,
+            ),
+          ]
+        : []),
       () => [lines(segments.map(gleam), pigments.chalk, width / 6, 0.3)],
       lines(outlines, pigments.ink, 0.55),
-      () => [lines(segments.flatMap((segment) => bristles(segment, 3, 2.4)), pigments.ink, 0.25, 0.7)],
+      () => [
+        lines(
+          segments.flatMap((segment) => bristles(segment, 3, 2.4)),
+          pigments.ink,
+          0.25,
+          0.7,
+        ),
+      ],
     ],
   };
 }

@@ -1,10 +1,8 @@
 import { pigments } from '@/shared/theme/tokens';
 
-import type { Part } from './figure';
-import { inked, lines, volume, wash } from './figure';
+import { inked, lines, volume, wash, type Part } from './figure';
 import { blob, curve, dots, oval } from '../geometry/paths';
-import type { Vec } from '../geometry/vectors';
-import { bothSides, points, step, stretch, strew, symmetric } from '../geometry/vectors';
+import { bothSides, points, step, stretch, strew, symmetric, type Vec } from '../geometry/vectors';
 
 export type TickShield = {
   outline: keyof typeof OUTLINES;
@@ -42,13 +40,29 @@ export function drawTickShield({ outline, halfWidth, length, colour, pattern, ey
 
   const patterns: Record<TickShield['pattern'], Part[]> = {
     plain: [wash(edge, pigments.ink, 0.2)],
-    marbled: [wash(edge, pigments.chalk, 0.85), wash(edge, pigments.straw, 0.5), wash(MARBLING.map(fit).flatMap(bothSides).map(blob), colour)],
+    marbled: [
+      wash(edge, pigments.chalk, 0.85),
+      wash(edge, pigments.straw, 0.5),
+      wash(MARBLING.map(fit).flatMap(bothSides).map(blob), colour),
+    ],
     spot: [wash(oval(tip, 9, 7.5), pigments.straw)],
   };
   const eyeParts: Record<TickShield['eyes'], Part[]> = {
     none: [],
-    flat: [inked(eyePair.map((centre) => oval(centre, 1.5, 2.6)), pigments.straw, 0.3)],
-    bulging: [wash(eyePair.map((centre) => oval(centre, 3.8)), pigments.ink), ...eyePair.flatMap((centre) => volume(oval(centre, 2.6), pigments.straw, 0.3))],
+    flat: [
+      inked(
+        eyePair.map((centre) => oval(centre, 1.5, 2.6)),
+        pigments.straw,
+        0.3,
+      ),
+    ],
+    bulging: [
+      wash(
+        eyePair.map((centre) => oval(centre, 3.8)),
+        pigments.ink,
+      ),
+      ...eyePair.flatMap((centre) => volume(oval(centre, 2.6), pigments.straw, 0.3)),
+    ],
   };
 
   return {
@@ -57,8 +71,10 @@ export function drawTickShield({ outline, halfWidth, length, colour, pattern, ey
       lines(edge, pigments.straw, 2.2, 0.3),
       ...volume(edge, colour, 0.7, [
         ...patterns[pattern],
-        () => [lines(dots(strew(middle, halfWidth * 0.78, length * 0.42, 70)), pigments.ink, 0.8, 0.5),
-lines(bothSides(fit(NECK_GROOVE)).map(curve), pigments.ink, 1.1, 0.5)],
+        () => [
+          lines(dots(strew(middle, halfWidth * 0.78, length * 0.42, 70)), pigments.ink, 0.8, 0.5),
+          lines(bothSides(fit(NECK_GROOVE)).map(curve), pigments.ink, 1.1, 0.5),
+        ],
       ]),
       ...(pattern === 'spot' ? [wash(oval(tip, 6.8, 5.6), pigments.chalk, 0.9)] : []),
       ...eyeParts[eyes],

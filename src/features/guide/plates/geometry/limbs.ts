@@ -1,6 +1,5 @@
 import { blob, polygon, ray, xy } from './paths';
-import type { Vec } from './vectors';
-import { between, distance, heading, mix, spread, step } from './vectors';
+import { between, distance, heading, mix, spread, step, type Vec } from './vectors';
 
 /** One rigid piece of a leg, a palp or an abdomen. */
 export type Segment = { from: Vec; to: Vec; fromWidth: number; toWidth: number };
@@ -47,7 +46,8 @@ export function club(segment: Segment) {
 
 /** One smooth outline around all the segments. */
 export function sleeve(segments: Segment[], [near, far]: Span = [-1, 1]) {
-  const edge = (across: number) => segments.flatMap((segment, index) => (index === 0 ? [0, 1] : [1]).map((along) => onSegment(segment, along, across)));
+  const edge = (across: number) =>
+    segments.flatMap((segment, index) => (index === 0 ? [0, 1] : [1]).map((along) => onSegment(segment, along, across)));
   return blob([...edge(near), ...edge(far).reverse()]);
 }
 

@@ -1,8 +1,6 @@
-import { curveCatmullRom, curveCatmullRomClosed, line } from 'd3-shape';
-import type { CurveFactory } from 'd3-shape';
+import { curveCatmullRom, curveCatmullRomClosed, line, type CurveFactory } from 'd3-shape';
 
-import type { Vec } from './vectors';
-import { step } from './vectors';
+import { step, type Vec } from './vectors';
 
 /** A point as path data. A tenth of a unit is finer than any screen shows. */
 export const xy = (point: Vec) => `${Math.round(point[0] * 10) / 10},${Math.round(point[1] * 10) / 10}`;

@@ -30,10 +30,17 @@ export const place = (point: Vec, { at, scale = 1, turn = 0 }: Placement) =>
 export const mirror = ([x, y]: Vec): Vec => [-x, y];
 
 /** Completes an outline from its half on one side of the y axis. */
-export const symmetric = (half: Vec[]) => [...half, ...half.filter(([x]) => x !== 0).map(mirror).reverse()];
+export const symmetric = (half: Vec[]) => [
+  ...half,
+  ...half
+    .filter(([x]) => x !== 0)
+    .map(mirror)
+    .reverse(),
+];
 
 /** `count` evenly spaced numbers, both ends included. */
-export const spread = (from: number, to: number, count: number) => Array.from({ length: count }, (_, index) => mix(from, to, index / (count - 1)));
+export const spread = (from: number, to: number, count: number) =>
+  Array.from({ length: count }, (_, index) => mix(from, to, index / (count - 1)));
 
 const GOLDEN_ANGLE = 137.508;
 

@@ -1,12 +1,9 @@
 import { pigments } from '@/shared/theme/tokens';
 import type { Mode } from '@stillgrass/contract/mode';
 
-import type { Callout, Sheet } from './sheet';
-import { mount, SHEET_WIDTH } from './sheet';
-import type { TickGenus } from '../../genera';
-import { GENUS_NAMES, MOSQUITO_GENERA } from '../../genera';
-import type { Part } from '../anatomy/figure';
-import { lines, wash } from '../anatomy/figure';
+import { mount, SHEET_WIDTH, type Callout, type Sheet } from './sheet';
+import { GENUS_NAMES, MOSQUITO_GENERA, type TickGenus } from '../../genera';
+import { lines, wash, type Part } from '../anatomy/figure';
 import { drawLarva } from '../anatomy/larva';
 import { drawMosquito } from '../anatomy/mosquito';
 import { drawFedTick, drawTick } from '../anatomy/tick';
@@ -23,7 +20,15 @@ function compareMosquitoes(): Sheet {
     callouts: columns.map(({ genus, x }) => ({ mark: genus, at: [x, 22] })),
     names: columns.map(({ genus, x }) => ({ name: GENUS_NAMES[genus], at: [x, 50] })),
     parts: [
-      wash(polygon([[0, waterLine], [SHEET_WIDTH, waterLine], [SHEET_WIDTH, height], [0, height]]), pigments.water),
+      wash(
+        polygon([
+          [0, waterLine],
+          [SHEET_WIDTH, waterLine],
+          [SHEET_WIDTH, height],
+          [0, height],
+        ]),
+        pigments.water,
+      ),
       lines(ray([0, waterLine], 0, SHEET_WIDTH), pigments.slate, 1),
       ...columns.flatMap(({ genus, x }): Part[] => [
         { placement: { at: [x - 9, 102], scale: 0.108 }, parts: drawMosquito(MOSQUITOES[genus]).parts },
@@ -45,11 +50,11 @@ const TICKS_BY_SIZE: { genus: TickGenus; origin: Vec; nameY: number }[] = [
 ];
 
 const compareTicks = (): Sheet => ({
-  height: 448,
+  height: 462,
   parts: [
     ...TICKS_BY_SIZE.map(({ genus, origin }) => mount(drawTick(TICKS[genus]), origin, TICK_UNITS_PER_MM)),
     mount(drawTick(IXODES_NYMPH), [50, 388], TICK_UNITS_PER_MM),
-    mount(drawFedTick(TICKS.ixodes, FED_IXODES_MM), [148, 390], TICK_UNITS_PER_MM, -90),
+    mount(drawFedTick(TICKS.ixodes, FED_IXODES_MM), [146, 388], TICK_UNITS_PER_MM, -90),
   ].map(({ group }) => group),
   callouts: [
     ...TICKS_BY_SIZE.map(({ genus, origin: [x, y] }): Callout => ({ mark: genus, at: [x, y - 34] })),

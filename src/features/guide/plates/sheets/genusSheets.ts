@@ -1,5 +1,4 @@
-import type { Mark, Sheet } from './sheet';
-import { mount } from './sheet';
+import { mount, type Mark, type Sheet } from './sheet';
 import type { Genus } from '../../genera';
 import type { Figure } from '../anatomy/figure';
 import { drawMosquito } from '../anatomy/mosquito';
@@ -17,7 +16,10 @@ type Layout<Landmark extends string> = {
   insets?: { mark: Mark; figure: Figure; origin: Vec; at: Vec }[];
 };
 
-function layOut<Landmark extends string>(figure: Figure<Landmark>, { height, origin, unitsPerMm, callouts, insets = [] }: Layout<Landmark>): Sheet {
+function layOut<Landmark extends string>(
+  figure: Figure<Landmark>,
+  { height, origin, unitsPerMm, callouts, insets = [] }: Layout<Landmark>,
+): Sheet {
   const main = mount(figure, origin, unitsPerMm);
   return {
     height,
@@ -26,6 +28,7 @@ function layOut<Landmark extends string>(figure: Figure<Landmark>, { height, ori
       ...callouts.map(({ mark, on, at }) => ({ mark, at, target: main.locate(on) })),
       ...insets.map(({ mark, at }) => ({ mark, at })),
     ],
+    textured: true,
     scaleBar: { mm: 1, length: unitsPerMm },
   };
 }
@@ -33,7 +36,9 @@ function layOut<Landmark extends string>(figure: Figure<Landmark>, { height, ori
 export const GENUS_SHEETS: Record<Genus, () => Sheet> = {
   aedes: () =>
     layOut(drawMosquito(MOSQUITOES.aedes), {
-      height: 262, origin: [136, 150], unitsPerMm: 36,
+      height: 262,
+      origin: [136, 150],
+      unitsPerMm: 36,
       callouts: [
         { mark: 'whiteRings', on: 'hindFoot', at: [298, 208] },
         { mark: 'pointedAbdomen', on: 'abdomenTip', at: [252, 208] },
@@ -45,7 +50,9 @@ export const GENUS_SHEETS: Record<Genus, () => Sheet> = {
     }),
   culex: () =>
     layOut(drawMosquito(MOSQUITOES.culex), {
-      height: 212, origin: [136, 100], unitsPerMm: 29.5,
+      height: 212,
+      origin: [136, 100],
+      unitsPerMm: 29.5,
       callouts: [
         { mark: 'brownBack', on: 'thorax', at: [126, 36] },
         { mark: 'bluntAbdomen', on: 'abdomenTip', at: [252, 160] },
@@ -55,7 +62,9 @@ export const GENUS_SHEETS: Record<Genus, () => Sheet> = {
     }),
   anopheles: () =>
     layOut(drawMosquito(MOSQUITOES.anopheles), {
-      height: 256, origin: [130, 148], unitsPerMm: 31,
+      height: 256,
+      origin: [130, 148],
+      unitsPerMm: 31,
       callouts: [
         { mark: 'tailUp', on: 'abdomenTip', at: [240, 40] },
         { mark: 'spottedWings', on: 'wing', at: [104, 62] },
@@ -64,7 +73,9 @@ export const GENUS_SHEETS: Record<Genus, () => Sheet> = {
     }),
   hyalomma: () =>
     layOut(drawTick(TICKS.hyalomma), {
-      height: 310, origin: [160, 108], unitsPerMm: 27,
+      height: 310,
+      origin: [160, 108],
+      unitsPerMm: 27,
       callouts: [
         { mark: 'ringedLegs', on: 'leg', at: [298, 172] },
         { mark: 'darkShield', on: 'shield', at: [298, 128] },
@@ -74,7 +85,9 @@ export const GENUS_SHEETS: Record<Genus, () => Sheet> = {
     }),
   ixodes: () =>
     layOut(drawTick(TICKS.ixodes), {
-      height: 278, origin: [130, 90], unitsPerMm: 47,
+      height: 278,
+      origin: [130, 90],
+      unitsPerMm: 47,
       callouts: [
         { mark: 'darkShield', on: 'shield', at: [270, 118] },
         { mark: 'orangeBody', on: 'rearEdge', at: [142, 246] },
@@ -84,7 +97,9 @@ export const GENUS_SHEETS: Record<Genus, () => Sheet> = {
     }),
   dermacentor: () =>
     layOut(drawTick(TICKS.dermacentor), {
-      height: 284, origin: [160, 90], unitsPerMm: 43,
+      height: 284,
+      origin: [160, 90],
+      unitsPerMm: 43,
       callouts: [
         { mark: 'marbledShield', on: 'shield', at: [296, 130] },
         { mark: 'shortMouth', on: 'palps', at: [140, 28] },
@@ -93,7 +108,9 @@ export const GENUS_SHEETS: Record<Genus, () => Sheet> = {
     }),
   amblyomma: () =>
     layOut(drawTick(TICKS.amblyomma), {
-      height: 280, origin: [160, 94], unitsPerMm: 35,
+      height: 280,
+      origin: [160, 94],
+      unitsPerMm: 35,
       callouts: [
         { mark: 'paleSpot', on: 'spot', at: [296, 166] },
         { mark: 'longMouth', on: 'palps', at: [130, 26] },
@@ -102,7 +119,9 @@ export const GENUS_SHEETS: Record<Genus, () => Sheet> = {
     }),
   rhipicephalus: () =>
     layOut(drawTick(TICKS.rhipicephalus), {
-      height: 290, origin: [160, 90], unitsPerMm: 60,
+      height: 290,
+      origin: [160, 90],
+      unitsPerMm: 60,
       callouts: [
         { mark: 'narrowBody', on: 'back', at: [128, 272] },
         { mark: 'sixSidedBase', on: 'mouthBase', at: [186, 30] },

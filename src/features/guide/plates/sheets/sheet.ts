@@ -1,8 +1,7 @@
 import type strings from '@/shared/i18n/locales/en/plates.json';
 
 import type { Figure, Group, Part } from '../anatomy/figure';
-import type { Vec } from '../geometry/vectors';
-import { place } from '../geometry/vectors';
+import { place, type Vec } from '../geometry/vectors';
 
 export const SHEET_WIDTH = 320;
 export const MARKER_RADIUS = 11;
@@ -13,9 +12,15 @@ export type Mark = keyof typeof strings.mark;
 export type Callout = { mark: Mark; at: Vec; target?: Vec };
 
 /** Everything that is printed on one plate. */
-export type Sheet = { height: number; parts: Part[]; callouts: Callout[];
-/** Scientific names, which need no translation. */
-names?: { name: string; at: Vec }[]; scaleBar?: { mm: number; length: number } };
+export type Sheet = {
+  height: number;
+  parts: Part[];
+  textured?: boolean;
+  callouts: Callout[];
+  /** Scientific names, which need no translation. */
+  names?: { name: string; at: Vec }[];
+  scaleBar?: { mm: number; length: number };
+};
 
 /** Puts a figure on a sheet, where a millimetre then measures `unitsPerMm`. */
 export function mount<Landmark extends string>(figure: Figure<Landmark>, at: Vec, unitsPerMm: number, turn = 0) {

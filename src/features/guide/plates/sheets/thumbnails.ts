@@ -1,5 +1,4 @@
-import type { Genus } from '../../genera';
-import { isMosquito } from '../../genera';
+import { isMosquito, type Genus } from '../../genera';
 import type { Part } from '../anatomy/figure';
 import { drawMosquito } from '../anatomy/mosquito';
 import type { Stance } from '../anatomy/mosquitoLegs';
