@@ -1,7 +1,8 @@
-import type { WeatherDay } from '@stillgrass/contract/weather';
+import type { WeatherSnapshot } from '@stillgrass/contract/weather';
 
-import { addDays, DAY_MS, type CalendarDate } from './calendar';
+import { addDays, DAY_MS } from './calendar';
 import type { Pin } from './pin';
+import { placeDateAt } from './placeClock';
 
 const SHORTEST_DAYS = 7;
 const WARNING_DAYS = 2;
@@ -9,12 +10,17 @@ const WARNING_DAYS = 2;
 /** `due` starts with the reminder, and `overdue` when the count reaches zero. */
 export type LarvaStage = 'waiting' | 'due' | 'overdue';
 
+/** What a restart leaves as it is. */
+export type PinFacts = Omit<Pin, 'status' | 'lastResetAt' | 'larvaDays'>;
+
 export type Countdown = { stage: LarvaStage; days: number; daysLeft: number; reminderAt: Date; dueAt: Date };
 
 /** From the mean temperature of today and the next six days. With no weather, the shortest count is the cautious one. */
-export function larvaDaysFor(daily: readonly WeatherDay[], today: CalendarDate): number {
+export function larvaDaysFor(weather: WeatherSnapshot | undefined, now: Date): number {
+  if (!weather) return SHORTEST_DAYS;
+  const today = placeDateAt(weather.timeZone, now);
   const lastDay = addDays(today, 6);
-  const week = daily.filter(({ date }) => date >= today && date <= lastDay);
+  const week = weather.daily.filter(({ date }) => date >= today && date <= lastDay);
   if (week.length === 0) return SHORTEST_DAYS;
 
   const sum = week.reduce((total, day) => total + (day.tMaxC + day.tMinC) / 2, 0);
@@ -57,6 +63,6 @@ export function countdownOf(pin: Pin, now: Date): Countdown | null {
 }
 
 /** The pin as it stands once saved, emptied or reopened: active, with a full count if it is water. */
-export function restartPin(pin: Omit<Pin, 'status' | 'lastResetAt' | 'larvaDays'>, larvaDays: number, now: Date): Pin {
+export function restartPin(pin: PinFacts, larvaDays: number, now: Date): Pin {
   return { ...pin, status: 'active', lastResetAt: now.toISOString(), larvaDays: pin.mode === 'mosquito' ? larvaDays : null };
 }
