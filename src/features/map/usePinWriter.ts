@@ -11,6 +11,7 @@ import { useWeather, weatherQuery } from '@/shared/queries/weather';
 import { useServices } from '@/shared/services/services';
 import { requestReminders } from '@/shared/state/reminderPrompt';
 import { showToast } from '@/shared/state/toast';
+import { pinsTable } from '@/shared/storage/pins';
 
 /** Home's weather stands in for a pin's own up to this far away. */
 const SAME_WEATHER_METRES = 50_000;
