@@ -4,6 +4,7 @@ const aliases = {
 };
 const shippedAsEsm = ['d3-', 'react-native', '@react-native', 'expo', '@expo', 'standard-navigation'];
 const transformIgnorePatterns = [`/node_modules/(?!${shippedAsEsm.join('|')})`, '/node_modules/@react-native/babel-preset/'];
+const babelFor = (target) => ({ '\\.m?[jt]sx?$': ['babel-jest', { caller: { name: 'metro', bundler: 'metro', ...target } }] });
 
 module.exports = {
   testTimeout: 60_000,
@@ -12,7 +13,7 @@ module.exports = {
       displayName: 'node',
       roots: ['<rootDir>/test'],
       testMatch: ['**/*.test.ts'],
-      transform: { '\\.[jt]sx?$': ['babel-jest', { caller: { name: 'metro', bundler: 'metro', platform: 'web', isServer: true } }] },
+      transform: babelFor({ platform: 'web', isServer: true }),
       moduleNameMapper: aliases,
       transformIgnorePatterns,
     },
@@ -21,6 +22,7 @@ module.exports = {
       preset: 'jest-expo',
       roots: ['<rootDir>/test'],
       testMatch: ['**/*.test.tsx'],
+      transform: babelFor({ platform: 'ios' }),
       setupFilesAfterEnv: ['<rootDir>/test/support/nativeModules.ts'],
       moduleNameMapper: aliases,
       transformIgnorePatterns,

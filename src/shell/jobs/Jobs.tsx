@@ -1,6 +1,8 @@
 import { useBackground } from '@/shared/state/background';
 
 import { DistrictJob } from './DistrictJob';
+import { OutboxJob } from './OutboxJob';
+import { PlaceDistrictsJob } from './PlaceDistrictsJob';
 
 /** The work that runs beside every screen. */
 export function Jobs() {
@@ -10,6 +12,8 @@ export function Jobs() {
   return (
     <>
       <DistrictJob />
+      <OutboxJob />
+      <PlaceDistrictsJob />
     </>
   );
 }
