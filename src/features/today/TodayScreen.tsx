@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { DueReminders } from '@/shared/ui/DueReminders';
 import { OpenBites } from '@/shared/ui/OpenBites';
 import { LastUpdatedBanner, MissingScore } from '@/shared/ui/ScoreStatus';
 import { TabScreen } from '@/shared/ui/TabScreen';
@@ -26,6 +27,7 @@ export function TodayScreen() {
       {places.length > 1 && <PlaceStrip places={places} mode={mode} chosenId={place.id} onChoose={choosePlace} />}
       {current && <LastUpdatedBanner status={status} />}
       {input && current ? <GaugeCard outlook={current} moment="now" input={input} /> : <MissingScore status={status} />}
+      <DueReminders />
       {input && week.length > 0 && <WeekStrip week={week} now={input.at} placeId={place.id} />}
       <OpenBites />
       <FirstAidLink mode={mode} />

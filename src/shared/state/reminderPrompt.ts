@@ -1,4 +1,13 @@
+import { z } from 'zod';
 import { create } from 'zustand';
+
+import { createSavedStore } from './savedStore';
+
+/** Each of the two ways of asking for notifications stops once the user has answered it. */
+export const useReminderPrompt = createSavedStore(
+  'reminderPrompt',
+  z.object({ questionAnswered: z.boolean().catch(false), offerAnswered: z.boolean().catch(false) }),
+);
 
 export const useRemindersWanted = create(() => false);
 

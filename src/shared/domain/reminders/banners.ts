@@ -17,7 +17,12 @@ export function typesToStart(marks: readonly ReminderMark[], now: Date): Reminde
 }
 
 /** The due reminders that the user has not dismissed, opened, or answered by ticking a checklist item. */
-export function bannersOf(due: readonly Reminder[], marks: readonly ReminderMark[], ticks: readonly ChecklistMark[], now: Date): Reminder[] {
+export function bannersOf(
+  due: readonly Reminder[],
+  marks: readonly ReminderMark[],
+  ticks: readonly ChecklistMark[],
+  now: Date,
+): Reminder[] {
   const unstarted = typesToStart(marks, now);
   return due.filter(({ type, fireAt }) => {
     const answers = [

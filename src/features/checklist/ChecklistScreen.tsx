@@ -1,0 +1,24 @@
+import { useTranslation } from 'react-i18next';
+
+import { CHECKLIST_GROUPS } from '@/shared/domain/checklist';
+import { TabScreen } from '@/shared/ui/TabScreen';
+
+import { BiteButtons } from './components/BiteButtons';
+import { GroupCard } from './components/GroupCard';
+import { ProtectionCard } from './components/ProtectionCard';
+import { useChecklist } from './useChecklist';
+
+export function ChecklistScreen() {
+  const { t } = useTranslation();
+  const { mode, done, total, canReset, toggle, resetWeekly } = useChecklist();
+
+  return (
+    <TabScreen title={t('common.tabs.checklist')} subtitle={t(`checklist.subtitle.${mode}`)}>
+      <ProtectionCard done={done.length} total={total} canReset={canReset} onReset={resetWeekly} />
+      {mode === 'tick' && <BiteButtons />}
+      {CHECKLIST_GROUPS[mode].map((group) => (
+        <GroupCard key={group.id} group={group} done={done} onToggle={toggle} />
+      ))}
+    </TabScreen>
+  );
+}
