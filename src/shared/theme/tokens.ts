@@ -99,8 +99,6 @@ export const pigments = {
   rash: '#cf5248',
   steel: '#b9c3ca',
   steelShade: '#76848e',
-  glove: '#6fa8d6',
-  gloveShade: '#4a83b4',
   flesh: '#f3d9c4',
   rinse: '#8ec5e6',
   rinseShade: '#4f97c4',

@@ -1,6 +1,6 @@
 import { pigments } from '@/shared/theme/tokens';
 
-import { inked, lines, volume, wash } from './figure';
+import { inked, lines, volume } from './figure';
 import { band, club, onSegment, type Segment, type Span } from '../geometry/limbs';
 import { blob, curve, dots, oval, ray } from '../geometry/paths';
 import { heading, onArc, points, spread, strew, type Vec } from '../geometry/vectors';
