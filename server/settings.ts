@@ -1,11 +1,9 @@
 import { z } from 'zod';
 
-const wholeNumber = (min: number, max: number) => {
+export const wholeNumber = (min: number, max: number) => {
   const error = `must be a whole number from ${min} to ${max}`;
   return z.coerce.number({ error }).int().min(min).max(max);
 };
-
-export const portSchema = wholeNumber(0, 65_535);
 
 export const settingsSchema = z.object({
   DATABASE_URL: z
@@ -21,7 +19,7 @@ export const settingsSchema = z.object({
     .regex(/^(https?:\/)?\/(?=.*\{z\})(?=.*\{x\})(?=.*\{-?y\})/)
     .default('https://tile.openstreetmap.org/{z}/{x}/{y}.png'),
   HOST: z.string().default('127.0.0.1'),
-  PORT: portSchema.default(8787),
+  PORT: wholeNumber(0, 65_535).default(8787),
   ADDRESS_LIMIT: wholeNumber(1, 1_000_000_000).default(300),
   TRUST_PROXY: z
     .string()

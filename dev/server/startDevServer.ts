@@ -16,6 +16,7 @@ import type { Clock } from '@stillgrass/server/time';
 import { createHttpUpstream } from '@stillgrass/server/weather/upstream';
 
 import { ensureDatabase, photoDirOf } from './database';
+import { addSamplePosts } from './samplePosts/addSamplePosts';
 import { drawSampleTile } from './sampleTiles';
 import { createSampleUpstream, SAMPLE_WEATHERS, type SampleWeather } from './sampleWeather';
 
@@ -51,7 +52,7 @@ const devSettingsSchema = settingsSchema.omit({ DATABASE_URL: true }).extend({
 
 /** The real server on a database of its own, with stand-ins for the forecast upstream and the tiles unless `env` names real ones. */
 export async function startDevServer(options: Options): Promise<DevServer> {
-  const { databaseName, port = 0, previewOrigin, staticDir, env = {}, now = () => new Date() } = options;
+  const { databaseName, port = 0, previewOrigin, staticDir, samplePosts, env = {}, now = () => new Date() } = options;
   const { WEATHER_URL, SAMPLE_WEATHER, ...chosen } = readEnvironment(devSettingsSchema, env);
   // PHOTO_DIR is always our own: the sweep would empty a folder that belongs to another database.
   const settings = { ...chosen, PORT: port, DATABASE_URL: await ensureDatabase(databaseName), PHOTO_DIR: photoDirOf(databaseName) };
@@ -67,6 +68,7 @@ export async function startDevServer(options: Options): Promise<DevServer> {
   };
   const server = buildServer(parts);
   server.register(sampleTileRoutes);
+  if (samplePosts) addSamplePosts(server, parts);
   if (previewOrigin) server.register(fastifyCors, { origin: [previewOrigin], methods: ['GET', 'POST', 'DELETE'] });
   if (staticDir) server.register(previewRoutes, { staticDir });
 
