@@ -80,3 +80,5 @@ export const ENTRIES: Record<Genus, Entry> = {
     sources: [SOURCES.tickRanges, SOURCES.brownDogTick],
   },
 };
+
+export const hasEntry = (name: string): name is Genus => Object.keys(ENTRIES).includes(name);

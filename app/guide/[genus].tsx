@@ -1,0 +1,9 @@
+import { Redirect, useLocalSearchParams } from 'expo-router';
+
+import { hasEntry } from '@/features/guide/entries';
+import { EntryScreen } from '@/features/guide/EntryScreen';
+
+export default function GuideEntryRoute() {
+  const genus = useLocalSearchParams<{ genus: string }>().genus.toLowerCase();
+  return hasEntry(genus) ? <EntryScreen genus={genus} /> : <Redirect href="/guide" />;
+}
