@@ -35,7 +35,8 @@ export function createSavedStore<State extends object>(name: string, schema: z.Z
     async load() {
       await store.persist.rehydrate();
       // Garbled text is lost for good and gives way to the defaults. A failed read may pass, so nothing is written over it.
-      if (loadError && !(loadError instanceof SyntaxError)) throw loadError;
+      if (loadError instanceof SyntaxError) await store.setState(defaults());
+      else if (loadError) throw loadError;
     },
   });
   return store;
