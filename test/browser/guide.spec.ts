@@ -15,7 +15,7 @@ test('with no signal, the tick guide opens on its warning and leads to an entry 
   await expect(page.getByRole('button', { name: /Aedes/ })).toBeHidden();
 
   await page.getByRole('button', { name: /Hyalomma/ }).click();
-  await expect(page.getByRole('img', { name: /Hyalomma/ })).toBeVisible();
+  await expect(page.getByRole('img', { name: /^Drawing of a dark tick/ })).toBeVisible();
   await expect(page.getByText('CCHF starts suddenly')).toBeVisible();
   await page.getByRole('button', { name: 'Back' }).click();
 

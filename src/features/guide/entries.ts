@@ -19,7 +19,7 @@ export const OTHER_TICKS: Genus[] = ['dermacentor', 'amblyomma', 'rhipicephalus'
 
 export const ENTRIES: Record<Genus, Entry> = {
   aedes: {
-    identification: ['guide.aedes.identification.body', 'guide.aedes.identification.back', 'guide.aedes.identification.time'],
+    identification: ['guide.aedes.identification.body', 'guide.aedes.identification.time'],
     diseases: ['guide.aedes.diseases.list', 'guide.aedes.diseases.dengue'],
     emergency: 'guide.aedes.diseases.emergency',
     habitat: ['guide.aedes.habitat.range', 'guide.aedes.habitat.water', 'guide.aedes.habitat.eggs'],
