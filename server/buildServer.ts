@@ -1,5 +1,6 @@
 import { fastify, LogController, type FastifyInstance } from 'fastify';
 
+import { drainOnClose } from './http/drain';
 import { privateSerializers } from './http/logging';
 import { Refusal, replyToError } from './http/refusal';
 import type { ServerParts } from './parts';
@@ -28,6 +29,7 @@ export function buildServer(parts: ServerParts): FastifyInstance {
   server.addHook('onResponse', async (request, reply) => {
     request.log.debug({ req: request, status: reply.statusCode, ms: Math.round(reply.elapsedTime) }, 'Answered');
   });
+  drainOnClose(server);
   server.addHook('onClose', () => parts.db.destroy());
 
   server.register(serviceRoutes, parts);

@@ -1,9 +1,10 @@
 import { sql, type Updateable } from 'kysely';
 
 import type { Database, Tables } from '../database/tables';
-import { addMs, DAY_MS } from '../time';
+import { addMs, DAY_MS, HOUR_MS } from '../time';
 import { FORECAST_DAYS } from './upstream';
 
+export const FRESH_MS = HOUR_MS;
 export const MOST_CALLS_IN_FLIGHT = 4;
 
 export type CellKey = { upstream: string; cell: string };
@@ -19,6 +20,11 @@ export function readCell(db: Database, key: CellKey) {
     .executeTakeFirst();
 }
 
+/** Whether the upstream is left alone for now. A wait far longer than we ever set was written by a wrong clock. */
+export function isSettled(cell: { refresh_at: Date } | undefined, at: Date): boolean {
+  return cell !== undefined && cell.refresh_at > at && cell.refresh_at < addMs(at, 2 * FRESH_MS);
+}
+
 /** Claims the right to call the upstream for a cell. No connection is held during the call itself. */
 export function claimCell(db: Database, key: CellKey, at: Date, until: Date): Promise<Claim> {
   return db.transaction().execute(async (trx) => {
@@ -31,16 +37,14 @@ export function claimCell(db: Database, key: CellKey, at: Date, until: Date): Pr
       .where('claimed_until', '>', at)
       .execute();
     if (inFlight.length >= MOST_CALLS_IN_FLIGHT || inFlight.some(({ cell }) => cell === key.cell)) return 'busy';
+    if (isSettled(await readCell(trx, key), at)) return 'settled';
 
-    const claimed = await trx
+    return trx
       .insertInto('weather_cells')
       .values({ ...key, refresh_at: at, claimed_until: until })
-      .onConflict((conflict) =>
-        conflict.columns(['upstream', 'cell']).doUpdateSet({ claimed_until: until }).where('weather_cells.refresh_at', '<=', at),
-      )
+      .onConflict((conflict) => conflict.columns(['upstream', 'cell']).doUpdateSet({ claimed_until: until }))
       .returning('failures')
-      .executeTakeFirst();
-    return claimed ?? 'settled';
+      .executeTakeFirstOrThrow();
   });
 }
 

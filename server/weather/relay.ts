@@ -7,9 +7,9 @@ import pLimit from 'p-limit';
 import type { Point } from '@stillgrass/contract/point';
 
 import type { ServerParts } from '../parts';
-import { addMs, HOUR_MS, SECOND_MS } from '../time';
+import { addMs, SECOND_MS } from '../time';
 import { backoffMs, createOutagePause } from './backoff';
-import { claimCell, MOST_CALLS_IN_FLIGHT, readCell, settleCell, type CallOutcome, type CellKey } from './cache';
+import { claimCell, FRESH_MS, isSettled, MOST_CALLS_IN_FLIGHT, readCell, settleCell, type CallOutcome, type CellKey } from './cache';
 import { toSnapshot } from './toSnapshot';
 import { UpstreamError } from './upstream';
 
@@ -30,7 +30,7 @@ export function createRelay({ db, upstream, now, settings }: ServerParts, log: F
       const snapshot = toSnapshot(await upstream.fetchForecast(point, AbortSignal.timeout(timeLimitMs)), point, now());
       pause.noteSuccess();
       const gzipped = gzipSync(JSON.stringify(snapshot), { level: constants.Z_BEST_COMPRESSION });
-      return { snapshot: gzipped, refresh_at: addMs(now(), HOUR_MS), failures: 0 };
+      return { snapshot: gzipped, refresh_at: addMs(now(), FRESH_MS), failures: 0 };
     } catch (error) {
       log.warn({ err: error }, 'The forecast upstream failed');
       pause.noteFailure(error instanceof UpstreamError ? error.fault : 'down');
@@ -58,7 +58,7 @@ export function createRelay({ db, upstream, now, settings }: ServerParts, log: F
   return async (point) => {
     const key = { upstream: upstream.id, cell: `${point.lat},${point.lon}` };
     const cached = await readCell(db, key);
-    if (cached && cached.refresh_at > now()) return cached.snapshot;
+    if (isSettled(cached, now())) return cached?.snapshot ?? null;
     await joinRefresh(key, point);
     return (await readCell(db, key))?.snapshot ?? null;
   };
