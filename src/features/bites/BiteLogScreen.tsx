@@ -2,11 +2,14 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { useBiteLog } from '@/shared/queries/bites';
+import { space } from '@/shared/theme/tokens';
 import { BiteRow } from '@/shared/ui/BiteRow';
 import { Button } from '@/shared/ui/Button';
 import { Card } from '@/shared/ui/Card';
 import { EmptyState } from '@/shared/ui/EmptyState';
 import { Screen } from '@/shared/ui/Screen';
+import { Stack } from '@/shared/ui/Stack';
+import { Text } from '@/shared/ui/Text';
 
 const GROUPS = ['open', 'closed'] as const;
 
@@ -19,11 +22,16 @@ export function BiteLogScreen() {
     <Screen title={t('bites.title')} footer={<Button icon="add" label={t('bites.log')} onPress={() => router.push('/bites/new')} />}>
       {groups.length === 0 && <EmptyState icon="tick" title={t('bites.empty.title')} body={t('bites.empty.body')} />}
       {groups.map((group) => (
-        <Card key={group} caption={t(`bites.group.${group}`)}>
+        <Stack key={group}>
+          <Text role="heading" aria-level={2} variant="subheading">
+            {t(`bites.group.${group}`)}
+          </Text>
           {log[group].map((bite) => (
-            <BiteRow key={bite.id} bite={bite} />
+            <Card key={bite.id} style={{ paddingVertical: space.sm }}>
+              <BiteRow bite={bite} />
+            </Card>
           ))}
-        </Card>
+        </Stack>
       ))}
     </Screen>
   );

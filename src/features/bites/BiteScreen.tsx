@@ -33,7 +33,9 @@ export function BiteScreen({ bite }: Props) {
   return (
     <Screen
       title={t(`bites.exposure.${bite.exposure}`)}
-      headerEnd={<IconButton raised icon="pencil" label={t('common.action.edit')} onPress={() => router.push(`/bites/${bite.id}/edit`)} />}
+      headerEnd={
+        <IconButton raised icon="create-outline" label={t('common.action.edit')} onPress={() => router.push(`/bites/${bite.id}/edit`)} />
+      }
       scrollRef={page}
     >
       <Stack gap="lg" onLayout={({ nativeEvent }) => (checklistTop.current = nativeEvent.layout.height)}>

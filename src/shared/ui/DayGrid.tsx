@@ -52,10 +52,10 @@ function Day({ date, chosen, onPress, label, disabled, icon, tone }: DayLook & {
   const { colors } = useTheme();
   const format = useFormat();
   const isToday = useToday() === date;
-  const resting = tone
-    ? { ground: tint(colors.tone[tone].fill), ink: colors.tone[tone].ink }
-    : { ground: undefined, ink: disabled ? colors.outline : colors.text };
-  const { ground, ink } = chosen ? { ground: colors.accent, ink: colors.onAccent } : resting;
+  const toned = tone && colors.tone[tone];
+  const { ground, ink } = chosen
+    ? { ground: toned?.ink ?? colors.accent, ink: colors.onAccent }
+    : { ground: toned && tint(toned.fill), ink: toned?.ink ?? (disabled ? colors.outline : colors.text) };
 
   return (
     <Touchable
@@ -65,7 +65,7 @@ function Day({ date, chosen, onPress, label, disabled, icon, tone }: DayLook & {
       disabled={disabled}
       onPress={onPress}
       style={[
-        { flexGrow: 1, alignItems: 'center', borderRadius: radius.md, backgroundColor: ground },
+        { flexGrow: 1, alignItems: 'center', borderRadius: radius.sm, backgroundColor: ground },
         isToday && { borderWidth: 1, borderColor: colors.accent },
       ]}
     >

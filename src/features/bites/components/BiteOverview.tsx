@@ -16,7 +16,7 @@ type Props = { bite: TickBite; today: CalendarDate };
 
 export function BiteOverview({ bite, today }: Props) {
   const { t } = useTranslation();
-  const { accent } = useTheme().colors;
+  const { fill } = useTheme().colors.tone.info;
   const format = useFormat();
   const largeText = useLargeText();
   const day = daysSince(bite, today);
@@ -26,12 +26,14 @@ export function BiteOverview({ bite, today }: Props) {
     <Card>
       <Row gap="lg">
         {!largeText && (
-          <ProgressArc fraction={Math.min(day / WATCH_DAYS, 1)} size={64} thickness={6} color={accent}>
-            <ModeGlyph mode="tick" size={30} color={accent} />
+          <ProgressArc fraction={Math.min(day / WATCH_DAYS, 1)} size={64} thickness={6} color={fill}>
+            <ModeGlyph mode="tick" size={30} color={fill} />
           </ProgressArc>
         )}
         <Stack gap="none" fill>
-          <Text variant="heading">{day > WATCH_DAYS ? t('bites.status.ended') : t('bites.dayOf', { day, total: WATCH_DAYS })}</Text>
+          <Text role="heading" aria-level={2} variant="heading">
+            {day > WATCH_DAYS ? t('bites.status.ended') : t('bites.dayOf', { day, total: WATCH_DAYS })}
+          </Text>
           <Text>{whoAndWhere.map(format.isolate).join(' · ')}</Text>
           <Text variant="caption" muted>
             {t('bites.watch.since', { date: format.date(bite.bittenAt, 'full') })}
