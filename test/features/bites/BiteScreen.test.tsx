@@ -1,4 +1,4 @@
-import { fireEvent, screen, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
 import { addDays, phoneDateAt } from '@/shared/domain/calendar';
@@ -9,7 +9,8 @@ import { renderApp } from '@test/support/renderApp';
 
 const WARNING = 'Go to the nearest health facility';
 const daysAgo = (days) => addDays(phoneDateAt(new Date()), -days);
-const press = async (role, name) => fireEvent.press(await screen.findByRole(role, { name }));
+const tap = (...controls) => act(async () => controls.forEach((control) => fireEvent.press(control)));
+const press = async (role, name) => tap(await screen.findByRole(role, { name }));
 const ticked = (name) => screen.findByRole('checkbox', { name, checked: true });
 const openBite = (changes = {}) =>
   renderApp({ path: '/bites/bite-1', records: [put(bitesTable, aBite({ bittenAt: daysAgo(3), ...changes }))] });
@@ -23,7 +24,7 @@ describe('the watch', () => {
   test('two symptoms ticked at once are both saved, and the warning is spoken', async () => {
     const app = await openBite();
     const boxes = await screen.findAllByRole('checkbox', { name: /Fever|Weakness/ });
-    boxes.forEach((box) => fireEvent.press(box));
+    await tap(...boxes);
     await ticked('Weakness');
     expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(expect.stringContaining(WARNING));
 
@@ -41,7 +42,7 @@ describe('the watch', () => {
 
   test('a missed day is filled in from the calendar', async () => {
     await openBite();
-    fireEvent.press((await screen.findAllByRole('radio', { name: /Not recorded/ }))[1]);
+    await tap((await screen.findAllByRole('radio', { name: /Not recorded/ }))[1]);
     await press('checkbox', 'No symptoms');
     await ticked('No symptoms');
     await press('button', 'Show a health worker');
@@ -63,7 +64,7 @@ describe('the watch', () => {
     await screen.findByText('Close this bite');
 
     await press('button', 'Delete');
-    fireEvent.press(within(await screen.findByLabelText('Delete this bite?')).getByRole('button', { name: 'Delete' }));
+    await tap(within(await screen.findByLabelText('Delete this bite?')).getByRole('button', { name: 'Delete' }));
     await screen.findByText('Feeling unwell?');
     await app.restart('/bites/bite-1');
     expect(await screen.findByText('This bite is no longer in the log')).toBeOnTheScreen();
@@ -76,7 +77,7 @@ describe('the form', () => {
     await press('button', 'Edit');
     await press('radio', 'Today');
     await press('button', 'Save');
-    fireEvent.press((await screen.findAllByRole('button', { name: 'Show a health worker' }))[0]);
+    await tap((await screen.findAllByRole('button', { name: 'Show a health worker' }))[0]);
     expect(await screen.findByText('Before day 0')).toBeOnTheScreen();
     expect(screen.getByText('Fever')).toBeOnTheScreen();
   });
