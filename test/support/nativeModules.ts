@@ -4,5 +4,8 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 );
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/lib/module/mock'));
 
+// The router asks for the app's link scheme, which only a native build can tell it.
+jest.mock('expo-linking', () => ({ ...jest.requireActual('expo-linking'), createURL: (path) => `stillgrass://${path}` }));
+
 // A screen's first render loads its modules, which takes seconds on a busy machine.
 jest.requireActual('@testing-library/react-native').configure({ asyncUtilTimeout: 15_000 });

@@ -13,9 +13,6 @@ import { createApp } from '@/shell/createApp';
 import { folderContext, localeFiles } from './folderContext';
 import { createTestServices, HOME, type TestServices } from './testServices';
 
-// The router asks for the app's link scheme, which only a native build can tell it.
-jest.mock('expo-linking', () => ({ ...jest.requireActual('expo-linking'), createURL: (path) => `stillgrass://${path}` }));
-
 const files = { routes: folderContext('app', /\.tsx$/), locales: localeFiles };
 // Compiled now, so that a cold cache does not count against the first test's time limit.
 files.routes.keys().forEach(files.routes);
