@@ -4,10 +4,10 @@ import type { Mode } from '@stillgrass/contract/mode';
 /** After the CDC's and the WHO's guidance on preventing bites. Even a low estimate has something to do. */
 export const ADVICE = {
   mosquito: {
-    low: ['emptyWater', 'screens', 'net'],
-    moderate: ['repellent', 'emptyWater', 'net'],
+    low: ['emptyWater', 'dayBiters', 'net'],
+    moderate: ['repellent', 'dayBiters', 'emptyWater'],
     high: ['repellent', 'sleeves', 'net'],
-    very_high: ['repellent', 'sleeves', 'screensAndNet'],
+    very_high: ['repellent', 'sleeves', 'screens'],
   },
   tick: {
     low: ['paths', 'bodyCheck'],

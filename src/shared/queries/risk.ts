@@ -1,3 +1,4 @@
+import { useQuery } from '@tanstack/react-query';
 import { useEffect, useMemo, useState } from 'react';
 
 import { countNearbyPins } from '@/shared/domain/pin';
@@ -5,13 +6,16 @@ import type { Place } from '@/shared/domain/place';
 import type { RiskInput } from '@/shared/domain/risk/estimate';
 import { whyMissing, type MissingReason } from '@/shared/domain/risk/missing';
 import { countRecentSightings } from '@/shared/domain/risk/sightings';
+import { UnreachableError } from '@/shared/services/errors';
+import { useServices } from '@/shared/services/services';
 import { useNow } from '@/shared/state/clock';
 import { useOnline } from '@/shared/state/online';
+import { useMode } from '@/shared/state/settings';
 import { pinsTable } from '@/shared/storage/pins';
 import type { Mode } from '@stillgrass/contract/mode';
 
 import { useRecords } from './records';
-import { useSightings } from './sightings';
+import { sightingsQuery, useFeedScope, useSightings } from './sightings';
 import { isWeatherOld, useWeather } from './weather';
 
 /** A refresh that ends sooner than this replaces old weather without a banner flashing up. */
@@ -56,7 +60,8 @@ function useIsSlow(fetching: boolean): boolean {
 }
 
 export function useWeatherStatus(place: Place): WeatherStatus {
-  const { data: weather, isError, isFetching, refetch } = useWeather(place);
+  const { data: weather, dataUpdatedAt, isError, isFetching, refetch } = useWeather(place);
+  const posts = useQuery(sightingsQuery(useServices().community, useFeedScope(place, useMode())));
   const now = useNow();
   const online = useOnline();
   const slow = useIsSlow(isFetching);
@@ -67,11 +72,13 @@ export function useWeatherStatus(place: Place): WeatherStatus {
     if (old) refetch({ cancelRefetch: false });
   }, [old, place.id, refetch]);
 
-  const stale = !online || isError || (old && (slow || !isFetching));
+  // Recent weather is not fetched at launch, but posts are, so they can be the first to find the server out of reach.
+  const cutOff = posts.error instanceof UnreachableError && posts.errorUpdatedAt > dataUpdatedAt;
+  const stale = !online || cutOff || isError || (old && (slow || !isFetching));
   return {
     staleSince: weather && stale ? new Date(weather.fetchedAt) : null,
     missing: isFetching && online && !isError && !slow ? 'loading' : whyMissing(weather, now),
     fetching: isFetching,
-    refresh: () => refetch(),
+    refresh: () => Promise.all([refetch(), posts.refetch()]),
   };
 }

@@ -115,8 +115,9 @@ export function Score({ result, moment, shape }: Props) {
       </Text>
     );
 
+  // The small shapes are read as part of the card or button around them.
   return (
-    <Stack accessible role="img" aria-label={words.score(result, moment)}>
+    <Stack accessible={shape === 'gauge'} role="img" aria-label={words.score(result, moment)}>
       <Shape result={result} moment={moment} figure={format.number(result.score)} estimated={estimated} />
     </Stack>
   );

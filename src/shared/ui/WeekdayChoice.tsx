@@ -14,6 +14,9 @@ type Props = { dates: CalendarDate[]; value: CalendarDate; onChange(date: Calend
 
 const tile = { flexGrow: 1, minWidth: TOUCH_TARGET, alignItems: 'center', padding: space.xs, borderRadius: radius.md } as const;
 
+/** Seven thumb-sized tiles need nearly all of a 320 px phone. */
+const intoMargins = { marginHorizontal: -space.md };
+
 /** One of the forecast's days, with the chosen one spelled out beneath. */
 export function WeekdayChoice({ dates, value, onChange }: Props) {
   const { t } = useTranslation();
@@ -22,7 +25,7 @@ export function WeekdayChoice({ dates, value, onChange }: Props) {
 
   return (
     <Stack gap="sm">
-      <Strip role="radiogroup" aria-label={t('today.week.chooseDay')} gap="none">
+      <Strip role="radiogroup" aria-label={t('today.week.chooseDay')} gap="none" style={intoMargins}>
         {dates.map((date) => {
           const chosen = date === value;
           return (

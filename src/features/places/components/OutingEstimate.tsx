@@ -37,7 +37,7 @@ export function OutingEstimate({ week: { days, status }, date, onChooseDate }: P
       <LastUpdatedBanner status={status} />
       {[tick, mosquito].map((outlook) => (
         <Card key={outlook.mode} title={t(`risk.title.${outlook.mode}`)} aside={t('risk.moment.midday')}>
-          <Row justify="space-between">
+          <Row accessible justify="space-between">
             <Score shape="line" moment="midday" result={outlook} />
             <ModeGlyph mode={outlook.mode} size={36} color={colors.tone[outlook.level].ink} />
           </Row>

@@ -12,7 +12,7 @@ export function AdviceCard({ result: { mode, level } }: Props) {
   const { t } = useTranslation();
   return (
     <Card title={t('today.advice.title')}>
-      <BulletList icon="shield-outline" items={ADVICE[mode][level].map((step) => t(`today.advice.${step}`))} />
+      <BulletList items={ADVICE[mode][level].map((step) => t(`today.advice.${step}`))} />
     </Card>
   );
 }

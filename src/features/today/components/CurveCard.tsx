@@ -13,7 +13,7 @@ import { Text } from '@/shared/ui/Text';
 
 import { CurveChart } from './CurveChart';
 
-type Props = { title: string; outlook: Outlook };
+type Props = { title: string; outlook: Outlook; footnote?: string };
 
 function StretchTile({ label, stretch, timeZone }: { label: string; stretch: ScoredSpan; timeZone: string }) {
   const words = useRiskWords();
@@ -33,7 +33,7 @@ function StretchTile({ label, stretch, timeZone }: { label: string; stretch: Sco
   );
 }
 
-export function CurveCard({ title, outlook: { curve, timeZone } }: Props) {
+export function CurveCard({ title, footnote, outlook: { curve, timeZone } }: Props) {
   const { t } = useTranslation();
   if (curve.length < 2) return null;
 
@@ -51,6 +51,7 @@ export function CurveCard({ title, outlook: { curve, timeZone } }: Props) {
       ) : (
         <Text muted>{t('today.curve.steady')}</Text>
       )}
+{footnote !== undefined && <Text variant="caption" muted>{footnote}</Text>}
     </Card>
   );
 }

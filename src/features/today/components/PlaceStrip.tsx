@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 
 import type { Place } from '@/shared/domain/place';
 import { estimateRisk } from '@/shared/domain/risk/estimate';
-import { useRiskWords } from '@/shared/i18n/useRiskWords';
 import { useRiskInput } from '@/shared/queries/risk';
 import { radius, space } from '@/shared/theme/tokens';
 import { useTheme } from '@/shared/theme/useTheme';
@@ -21,7 +20,6 @@ type CardProps = Pick<Props, 'mode' | 'onChoose'> & { place: Place; chosen: bool
 
 const card = {
   flexGrow: 1,
-  maxWidth: 280,
   justifyContent: 'space-between',
   paddingHorizontal: space.md,
   paddingVertical: space.sm,
@@ -32,14 +30,12 @@ const card = {
 const PlaceCard = memo(function PlaceCard({ place, mode, chosen, onChoose }: CardProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const words = useRiskWords();
   const input = useRiskInput(place, mode);
   const result = input && estimateRisk(input);
 
   return (
     <Touchable
       role="radio"
-      aria-label={`${place.name}\n${result ? words.score(result, 'now') : t('today.noEstimate')}`}
       aria-checked={chosen}
       onPress={() => onChoose(place.id)}
       style={[card, { borderColor: chosen ? colors.accent : colors.border, backgroundColor: colors.card }]}

@@ -19,15 +19,16 @@ import { Touchable } from '@/shared/ui/Touchable';
 
 type Props = { week: Outlook[]; now: Date; placeId: string };
 
-const cell = { flexGrow: 1, minWidth: 96, justifyContent: 'space-between', borderWidth: 1, borderRadius: radius.md } as const;
+const cell = { flexGrow: 1, minWidth: 84, justifyContent: 'space-between', borderWidth: 1, borderRadius: radius.md } as const;
 
 function PeakFoot({ peak, timeZone }: { peak: ScoredSpan; timeZone: string }) {
   const { t } = useTranslation();
   const format = useFormat();
+  const words = useRiskWords();
   const level = levelOf(peak.score);
   const { fill, ink } = useTheme().colors.tone[level];
   return (
-    <Stack align="center" gap="none" style={{ padding: space.xs, backgroundColor: tint(fill) }}>
+    <Stack role="img" aria-label={words.peak(peak, timeZone)} align="center" gap="none" style={{ padding: space.xs, backgroundColor: tint(fill) }}>
       <Row gap="none">
         <Icon name="arrow-up" size={13} color={ink} />
         <Text variant="captionStrong" color={ink}>
@@ -45,12 +46,10 @@ function DayCell({ day, now, placeId }: Omit<Props, 'week'> & { day: Outlook }) 
   const { t } = useTranslation();
   const { colors } = useTheme();
   const format = useFormat();
-  const words = useRiskWords();
   const { date, peak, timeZone } = day;
 
   return (
     <Touchable
-      aria-label={[format.date(date, 'long'), words.score(day, 'midday'), peak ? words.peak(peak, timeZone) : ''].join('\n')}
       onPress={() => router.navigate({ pathname: `/day/${date}`, params: { placeId } })}
       style={[cell, { borderColor: colors.border, backgroundColor: colors.card }]}
     >

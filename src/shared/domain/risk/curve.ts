@@ -34,10 +34,10 @@ export function scoreHoursOn(input: RiskInput, date: CalendarDate): ScoredSpan[]
   return scoreHours(input, (hour) => hour.date === date);
 }
 
-/** The first of the hours with the highest score. */
-export function peakOf(hours: ScoredSpan[]): ScoredSpan | undefined {
-  const highest = Math.max(...hours.map(({ score }) => score));
-  return hours.find(({ score }) => score === highest);
+/** The hour with the highest score. A whole night can tie at 100, so of equals it takes the one closest to `near`. */
+export function peakOf(hours: ScoredSpan[], near: Date): ScoredSpan | undefined {
+  const distanceOf = ({ from }: ScoredSpan) => Math.abs(from.getTime() - near.getTime());
+  return [...hours].sort((a, b) => b.score - a.score || distanceOf(a) - distanceOf(b))[0];
 }
 
 /** The longest unbroken run that reaches the extreme and stays close to it. */

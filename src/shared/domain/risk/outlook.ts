@@ -39,7 +39,8 @@ function outlookOf(input: RiskInput, result: RiskResult, scoredAt: Date): Outloo
   // A day with many hours missing has no daily row.
   const highC = day?.tMaxC ?? Math.max(...hours.filter(({ date }) => date === result.date).map(({ tempC }) => tempC));
   const curve = scoreHoursOn(input, result.date);
-  const peak = peakOf(curve.filter(({ to }) => to > input.at));
+  const toCome = curve.filter(({ to }) => to > input.at);
+  const peak = peakOf(toCome, scoredAt);
   const isHigherLevel = peak && LEVEL_FLOORS[levelOf(peak.score)] > result.score;
   const { timeZone } = input.weather;
   return { ...result, timeZone, hour, day, curve, peak: isHigherLevel ? peak : null, caveat: caveatOf(result, highC) };

@@ -30,6 +30,11 @@ test('a day names its peak hour only when that is of a higher level and still to
   expect(humidAt(6)[0]).toBeNull();
 });
 
+test('of hours that tie for the peak, the one closest to midday is named', () => {
+  const [, tomorrow] = weekOutlook(riskInput({ hour: (hour) => ({ rhPct: hour % 24 <= 9 ? 90 : 40 }) }));
+  expect(tomorrow.peak).toEqual(span(24 + 9, 24 + 10, 100));
+});
+
 test.each([
   ['tick', 'pasture', 33, 'heat'],
   ['tick', 'urban', 27, 'heat'],
