@@ -5,12 +5,14 @@ import { useTranslation } from 'react-i18next';
 import { BODY_CHECK_ITEMS, type ChecklistItemId } from '@/shared/domain/checklist';
 import { useFormat } from '@/shared/i18n/useFormat';
 import { usePlannedOutings } from '@/shared/queries/places';
+import { useSettleReminders } from '@/shared/queries/reminders';
 import { Button } from '@/shared/ui/Button';
 import { Card } from '@/shared/ui/Card';
 import { CheckRow } from '@/shared/ui/CheckRow';
 import { goBack } from '@/shared/ui/goBack';
 import { Notice } from '@/shared/ui/Notice';
 import { Screen } from '@/shared/ui/Screen';
+import { useAction } from '@/shared/ui/useAction';
 
 type Props = { outingId: string };
 
@@ -20,6 +22,8 @@ export function BodyCheckScreen({ outingId }: Props) {
   const format = useFormat();
   const outing = usePlannedOutings().find(({ id }) => id === outingId);
   const [ticked, setTicked] = useState<Partial<Record<ChecklistItemId, boolean>>>({});
+  const settle = useSettleReminders();
+  const finish = useAction(() => settle('body_check').then(goBack));
   const foundTick = <Button icon="medkit-outline" label={t('firstAid.tick.title')} onPress={() => router.navigate('/first-aid/tick')} />;
 
   return (
@@ -36,7 +40,7 @@ export function BodyCheckScreen({ outingId }: Props) {
         ))}
       </Card>
       {BODY_CHECK_ITEMS.every(({ id }) => ticked[id]) && <Notice announce text={t('places.bodyCheck.complete')} />}
-      <Button variant="secondary" label={t('places.bodyCheck.done')} onPress={goBack} />
+      <Button variant="secondary" label={t('places.bodyCheck.done')} busy={finish.busy} onPress={finish.run} />
     </Screen>
   );
 }

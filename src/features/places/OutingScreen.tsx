@@ -4,41 +4,29 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '@/shared/i18n/useFormat';
 import { usePlannedOutings, type PlannedOuting } from '@/shared/queries/places';
-import { put, remove, useRecordWriter } from '@/shared/queries/records';
-import { showToast } from '@/shared/state/toast';
-import { outingsTable } from '@/shared/storage/outings';
+import { BulletList } from '@/shared/ui/BulletList';
 import { Button } from '@/shared/ui/Button';
 import { Card } from '@/shared/ui/Card';
 import { EmptyState } from '@/shared/ui/EmptyState';
-import { goBack } from '@/shared/ui/goBack';
 import { LinkRow } from '@/shared/ui/LinkRow';
 import { Screen } from '@/shared/ui/Screen';
 import { PageTitle } from '@/shared/ui/TabScreen';
 import { Text } from '@/shared/ui/Text';
-import { useAction } from '@/shared/ui/useAction';
 
 import { BeforeYouGoCard } from './components/BeforeYouGoCard';
 import { OutingEstimate } from './components/OutingEstimate';
-import { useOutingWeek } from './useOutingWeek';
+import { useOuting } from './useOuting';
 
 type Props = { id: string };
 
-function OutingDetail({ outing: { place, ...outing } }: { outing: PlannedOuting }) {
+function OutingDetail({ outing }: { outing: PlannedOuting }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const write = useRecordWriter();
-  const week = useOutingWeek(place);
-
-  const restore = useAction(() => write(put(outingsTable, outing)));
-  const cancel = useAction(async () => {
-    await write(remove(outingsTable, outing.id));
-    showToast({ message: t('places.outing.cancelled'), action: { label: t('common.action.undo'), onPress: restore.run } });
-    goBack();
-  });
+  const { week, reminders, cancel } = useOuting(outing);
 
   return (
     <>
-      <PageTitle title={place.name} subtitle={format.date(outing.date, 'long')} />
+      <PageTitle title={outing.place.name} subtitle={format.date(outing.date, 'long')} />
       {outing.date >= week.today && (
         <>
           <OutingEstimate week={week} date={outing.date} />
@@ -46,7 +34,11 @@ function OutingDetail({ outing: { place, ...outing } }: { outing: PlannedOuting 
         </>
       )}
       <Card title={t('places.outing.reminders')}>
-        <Text>{t('places.outing.remindersHelp')}</Text>
+        {reminders.length > 0 ? (
+          <BulletList icon="notifications-outline" items={reminders.map(({ fireAt }) => format.dateTime(fireAt))} />
+        ) : (
+          <Text muted>{t('places.outing.noReminders')}</Text>
+        )}
         <LinkRow
           icon="body-outline"
           label={t('places.bodyCheck.title')}

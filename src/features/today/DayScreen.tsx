@@ -27,7 +27,11 @@ export function DayScreen({ date, placeId }: Props) {
           <WeekdayChoice dates={dates} value={day.date} onChange={chooseDate} />
           <LastUpdatedBanner status={status} />
           <GaugeCard outlook={day} moment="midday" input={input} />
-          <CurveCard title={t('today.curve.day')} outlook={day} footnote={day.mode === 'mosquito' ? t('today.curve.timeOfDay') : undefined} />
+          <CurveCard
+            title={t('today.curve.day')}
+            outlook={day}
+            footnote={day.mode === 'mosquito' ? t('today.curve.timeOfDay') : undefined}
+          />
           <FactorsCard outlook={day} input={input} />
           <AdviceCard result={day} />
           <WeatherCard outlook={day} moment="midday" fetchedAt={input.weather.fetchedAt} credit={credit} />

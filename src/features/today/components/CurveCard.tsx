@@ -51,7 +51,11 @@ export function CurveCard({ title, footnote, outlook: { curve, timeZone } }: Pro
       ) : (
         <Text muted>{t('today.curve.steady')}</Text>
       )}
-{footnote !== undefined && <Text variant="caption" muted>{footnote}</Text>}
+      {footnote !== undefined && (
+        <Text variant="caption" muted>
+          {footnote}
+        </Text>
+      )}
     </Card>
   );
 }

@@ -12,7 +12,12 @@ export function FirstAidLink({ mode }: Props) {
   const { t } = useTranslation();
   return (
     <Card style={{ paddingVertical: space.sm }}>
-      <LinkRow icon="medkit-outline" label={t(`firstAid.${mode}.title`)} help={t(`today.firstAid.${mode}`)} onPress={() => router.navigate(`/first-aid/${mode}`)} />
+      <LinkRow
+        icon="medkit-outline"
+        label={t(`firstAid.${mode}.title`)}
+        help={t(`today.firstAid.${mode}`)}
+        onPress={() => router.navigate(`/first-aid/${mode}`)}
+      />
     </Card>
   );
 }

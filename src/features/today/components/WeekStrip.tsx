@@ -28,7 +28,13 @@ function PeakFoot({ peak, timeZone }: { peak: ScoredSpan; timeZone: string }) {
   const level = levelOf(peak.score);
   const { fill, ink } = useTheme().colors.tone[level];
   return (
-    <Stack role="img" aria-label={words.peak(peak, timeZone)} align="center" gap="none" style={{ padding: space.xs, backgroundColor: tint(fill) }}>
+    <Stack
+      role="img"
+      aria-label={words.peak(peak, timeZone)}
+      align="center"
+      gap="none"
+      style={{ padding: space.xs, backgroundColor: tint(fill) }}
+    >
       <Row gap="none">
         <Icon name="arrow-up" size={13} color={ink} />
         <Text variant="captionStrong" color={ink}>
