@@ -1,5 +1,6 @@
-import { useMemo, useState } from 'react';
+import { useDeferredValue, useMemo, useState } from 'react';
 
+import { placeDateAt } from '@/shared/domain/placeClock';
 import { currentOutlook, weekOutlook } from '@/shared/domain/risk/outlook';
 import { usePlace, usePlaces, usePlannedOutings } from '@/shared/queries/places';
 import { useRiskInput, useWeatherStatus } from '@/shared/queries/risk';
@@ -13,6 +14,14 @@ export function useTodayData() {
   const place = usePlace(chosenId);
   const input = useRiskInput(place, mode);
   const status = useWeatherStatus(place);
+  const current = useMemo(() => {
+    const outlook = input && currentOutlook(input);
+    return input && outlook && { input, outlook };
+  }, [input]);
+
+  // The gauge is drawn first. The week and the cards below it, which cost far more, follow in the next frame.
+  const weekInput = useDeferredValue(input);
+  const details = useDeferredValue(current, null);
 
   /** The list's own spinner answers only a pull, not a refresh that runs behind the saved weather. */
   async function pull() {
@@ -27,9 +36,11 @@ export function useTodayData() {
     places: usePlaces(),
     choosePlace,
     outings: usePlannedOutings(),
-    input,
-    current: useMemo(() => input && currentOutlook(input), [input]),
-    week: useMemo(() => (input ? weekOutlook(input) : []), [input]),
+    timeZone: input?.weather.timeZone,
+    today: input && placeDateAt(input.weather.timeZone, input.at),
+    current,
+    details,
+    week: useMemo(() => (weekInput ? weekOutlook(weekInput) : []), [weekInput]),
     credit: useServerConfig()?.weatherCredit,
     status,
     pull,

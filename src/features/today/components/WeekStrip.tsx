@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { weekdayOf } from '@/shared/domain/calendar';
-import { placeDateAt } from '@/shared/domain/placeClock';
+import { weekdayOf, type CalendarDate } from '@/shared/domain/calendar';
 import type { ScoredSpan } from '@/shared/domain/risk/curve';
 import type { Outlook } from '@/shared/domain/risk/outlook';
 import { levelOf } from '@/shared/domain/risk/result';
@@ -17,7 +17,7 @@ import { Strip } from '@/shared/ui/Strip';
 import { Text } from '@/shared/ui/Text';
 import { Touchable } from '@/shared/ui/Touchable';
 
-type Props = { week: Outlook[]; now: Date; placeId: string };
+type Props = { week: Outlook[]; today: CalendarDate | null; placeId: string };
 
 const cell = { flexGrow: 1, minWidth: 84, justifyContent: 'space-between', borderWidth: 1, borderRadius: radius.md } as const;
 
@@ -48,7 +48,7 @@ function PeakFoot({ peak, timeZone }: { peak: ScoredSpan; timeZone: string }) {
   );
 }
 
-function DayCell({ day, now, placeId }: Omit<Props, 'week'> & { day: Outlook }) {
+function DayCell({ day, today, placeId }: Omit<Props, 'week'> & { day: Outlook }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const format = useFormat();
@@ -61,7 +61,7 @@ function DayCell({ day, now, placeId }: Omit<Props, 'week'> & { day: Outlook }) 
     >
       <Stack gap="none" style={{ padding: space.sm }}>
         <Text variant="captionStrong" center>
-          {date === placeDateAt(timeZone, now) ? t('common.today') : format.weekday(weekdayOf(date), 'short')}
+          {date === today ? t('common.today') : format.weekday(weekdayOf(date), 'short')}
         </Text>
         <Score shape="cell" moment="midday" result={day} />
       </Stack>
@@ -70,7 +70,7 @@ function DayCell({ day, now, placeId }: Omit<Props, 'week'> & { day: Outlook }) 
   );
 }
 
-export function WeekStrip({ week, ...rest }: Props) {
+export const WeekStrip = memo(function WeekStrip({ week, ...rest }: Props) {
   const { t } = useTranslation();
   return (
     <Stack gap="sm">
@@ -89,4 +89,4 @@ export function WeekStrip({ week, ...rest }: Props) {
       </Strip>
     </Stack>
   );
-}
+});
