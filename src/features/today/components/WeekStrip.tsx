@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { weekdayOf, type CalendarDate } from '@/shared/domain/calendar';
 import type { ScoredSpan } from '@/shared/domain/risk/curve';
@@ -19,7 +20,17 @@ import { Touchable } from '@/shared/ui/Touchable';
 
 type Props = { week: Outlook[]; today: CalendarDate | null; placeId: string };
 
-const cell = { flexGrow: 1, minWidth: 84, justifyContent: 'space-between', borderWidth: 1, borderRadius: radius.md } as const;
+const cell = { flexGrow: 1, justifyContent: 'space-between', borderWidth: 1, borderRadius: radius.md } as const;
+
+const NARROWEST_CELL = 84;
+const PEEKING_SHARE = 0.3;
+
+/** A width at which the screen's edge cuts through a cell, which shows that the strip goes on. */
+function cellWidthFor(screenWidth: number): number {
+  const room = screenWidth - space.lg;
+  const wholeCells = Math.floor(room / (NARROWEST_CELL + space.sm) - PEEKING_SHARE);
+  return room / (wholeCells + PEEKING_SHARE) - space.sm;
+}
 
 function PeakFoot({ peak, timeZone }: { peak: ScoredSpan; timeZone: string }) {
   const { t } = useTranslation();
@@ -52,12 +63,13 @@ function DayCell({ day, today, placeId }: Omit<Props, 'week'> & { day: Outlook }
   const { t } = useTranslation();
   const { colors } = useTheme();
   const format = useFormat();
+  const minWidth = cellWidthFor(useSafeAreaFrame().width);
   const { date, peak, timeZone } = day;
 
   return (
     <Touchable
       onPress={() => router.navigate({ pathname: `/day/${date}`, params: { placeId } })}
-      style={[cell, { borderColor: colors.border, backgroundColor: colors.card }]}
+      style={[cell, { minWidth, borderColor: colors.border, backgroundColor: colors.card }]}
     >
       <Stack gap="none" style={{ padding: space.sm }}>
         <Text variant="captionStrong" center>
