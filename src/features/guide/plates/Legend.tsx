@@ -8,6 +8,8 @@ import { Text } from '@/shared/ui/Text';
 import { Marker } from './Marker';
 import { MARKER_RADIUS, type Callout } from './sheets/sheet';
 
+const CENTRE = MARKER_RADIUS + 0.5;
+
 type Props = { callouts: Callout[] };
 
 export function Legend({ callouts }: Props) {
@@ -19,8 +21,8 @@ export function Legend({ callouts }: Props) {
       {callouts.map(({ mark }, index) => (
         <Row key={mark} role="listitem" align="flex-start">
           <Stack aria-hidden>
-            <Svg width={lineHeight} height={lineHeight} viewBox={`0 0 ${MARKER_RADIUS * 2} ${MARKER_RADIUS * 2}`}>
-              <Marker index={index} at={[MARKER_RADIUS, MARKER_RADIUS]} />
+            <Svg width={lineHeight} height={lineHeight} viewBox={`0 0 ${CENTRE * 2} ${CENTRE * 2}`}>
+              <Marker index={index} at={[CENTRE, CENTRE]} />
             </Svg>
           </Stack>
           <Text style={{ flex: 1 }}>{t(`plates.mark.${mark}`)}</Text>

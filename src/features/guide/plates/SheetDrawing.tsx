@@ -10,7 +10,7 @@ import { SHEET_WIDTH, type Sheet } from './sheets/sheet';
 
 type Props = { sheet: Sheet };
 
-export function SheetDrawing({ sheet: { height, parts, textured, callouts, names = [], scaleBar } }: Props) {
+export function SheetDrawing({ sheet: { height, parts, textured, callouts, names = [] } }: Props) {
   const leaders = callouts.map(({ at, target }) => (target ? polyline([at, target]) : '')).join('');
 
   return (
@@ -18,8 +18,12 @@ export function SheetDrawing({ sheet: { height, parts, textured, callouts, names
       <Svg width="100%" height="100%" viewBox={`0 0 ${SHEET_WIDTH} ${height}`}>
         <Artwork parts={parts} textured={textured} />
         {/* The pale edge keeps a leader visible where it crosses a dark body. */}
-        <Path d={leaders} stroke={pigments.paper} strokeWidth={2.2} strokeLinecap="round" />
-        <Path d={leaders} stroke={MARKER_COLOUR} strokeWidth={1.1} strokeLinecap="round" />
+        {leaders !== '' && (
+          <>
+            <Path d={leaders} stroke={pigments.paper} strokeWidth={2.2} strokeLinecap="round" />
+            <Path d={leaders} stroke={MARKER_COLOUR} strokeWidth={1.1} strokeLinecap="round" />
+          </>
+        )}
         {callouts.map(({ mark, at }, index) => (
           <Marker key={mark} index={index} at={at} />
         ))}
@@ -28,14 +32,6 @@ export function SheetDrawing({ sheet: { height, parts, textured, callouts, names
             {name}
           </Text>
         ))}
-        {scaleBar && (
-          <Path
-            d={`M${(SHEET_WIDTH - scaleBar.length) / 2},${height - 7}v5h${scaleBar.length}v-5`}
-            fill="none"
-            stroke={pigments.ink}
-            strokeWidth={1.5}
-          />
-        )}
       </Svg>
     </View>
   );

@@ -1,7 +1,7 @@
 import { pigments } from '@/shared/theme/tokens';
 
 import { inked, lines, volume, wash, type Figure, type Part } from './figure';
-import { blob, curve, oval, ray } from '../geometry/paths';
+import { blob, curve, oval, polyline, ray } from '../geometry/paths';
 import { bothSides, heading, ORIGIN, points, strew, symmetric } from '../geometry/vectors';
 
 export type MosquitoThorax = { colour: string; silverMarks: boolean };
@@ -68,11 +68,18 @@ const BACK_MARKS = {
   ],
 };
 
+const WING_ROOT = points('128,14 46,4 46,22 84,52 116,62');
+const WAIST = points('-34,128 -24,64 24,64 34,128');
+
+/** The start of the wings and the abdomen, left open to show that the body goes on. */
+const cutOff = () => [...bothSides(WING_ROOT), WAIST].map(polyline);
+
 /** The head and thorax of an Aedes from above, where its two dengue species differ. */
 export const drawAedesBack = (mark: keyof typeof BACK_MARKS): Figure => ({
   unitsPerMm: 100,
   landmarks: {},
   parts: [
+    { ...inked(cutOff(), pigments.slate, 2.2), opacity: 0.35 },
     lines(bothSides(points('8,-116 26,-140 50,-156')).map(curve), pigments.umber, 3),
     lines(curve(points('0,-116 0,-164')), pigments.soot, 9),
     ...volume(oval([0, -92], 35, 30), pigments.soot, 2, [

@@ -32,7 +32,10 @@ function compareMosquitoes(): Sheet {
       lines(ray([0, waterLine], 0, SHEET_WIDTH), pigments.slate, 1),
       ...columns.flatMap(({ genus, x }): Part[] => [
         { placement: { at: [x - 9, 102], scale: 0.108 }, parts: drawMosquito(MOSQUITOES[genus]).parts },
-        { placement: { at: [x + 28, waterLine], scale: 0.36 }, parts: [drawLarva(MOSQUITOES[genus].siphon)] },
+        {
+          placement: { at: [x + (MOSQUITOES[genus].siphon ? 18 : 32), waterLine], scale: 0.34 },
+          parts: [drawLarva(MOSQUITOES[genus].siphon)],
+        },
       ]),
     ],
   };
@@ -50,16 +53,16 @@ const TICKS_BY_SIZE: { genus: TickGenus; origin: Vec; nameY: number }[] = [
 ];
 
 const compareTicks = (): Sheet => ({
-  height: 462,
+  height: 454,
   parts: [
     ...TICKS_BY_SIZE.map(({ genus, origin }) => mount(drawTick(TICKS[genus]), origin, TICK_UNITS_PER_MM)),
-    mount(drawTick(IXODES_NYMPH), [50, 388], TICK_UNITS_PER_MM),
-    mount(drawFedTick(TICKS.ixodes, FED_IXODES_MM), [146, 388], TICK_UNITS_PER_MM, -90),
+    mount(drawTick(IXODES_NYMPH), [50, 394], TICK_UNITS_PER_MM),
+    mount(drawFedTick(TICKS.ixodes, FED_IXODES_MM), [146, 396], TICK_UNITS_PER_MM, -90),
   ].map(({ group }) => group),
   callouts: [
     ...TICKS_BY_SIZE.map(({ genus, origin: [x, y] }): Callout => ({ mark: genus, at: [x, y - 34] })),
-    { mark: 'nymph', at: [50, 362] },
-    { mark: 'fed', at: [112, 362] },
+    { mark: 'nymph', at: [50, 368] },
+    { mark: 'fed', at: [112, 368] },
   ],
   names: TICKS_BY_SIZE.map(({ genus, origin: [x], nameY }) => ({ name: GENUS_NAMES[genus], at: [x, nameY] })),
   scaleBar: { mm: TICK_BAR_MM, length: TICK_BAR_MM * TICK_UNITS_PER_MM },

@@ -36,21 +36,21 @@ function layOut<Landmark extends string>(
 export const GENUS_SHEETS: Record<Genus, () => Sheet> = {
   aedes: () =>
     layOut(drawMosquito(MOSQUITOES.aedes), {
-      height: 262,
-      origin: [136, 150],
+      height: 296,
+      origin: [136, 190],
       unitsPerMm: 36,
       callouts: [
-        { mark: 'whiteRings', on: 'hindFoot', at: [298, 208] },
-        { mark: 'pointedAbdomen', on: 'abdomenTip', at: [252, 208] },
+        { mark: 'whiteRings', on: 'hindFoot', at: [298, 248] },
+        { mark: 'pointedAbdomen', on: 'abdomenTip', at: [252, 248] },
       ],
       insets: [
-        { mark: 'whiteLine', figure: drawAedesBack('line'), origin: [56, 68], at: [22, 68] },
-        { mark: 'lyre', figure: drawAedesBack('lyre'), origin: [108, 68], at: [142, 68] },
+        { mark: 'whiteLine', figure: drawAedesBack('line'), origin: [66, 70], at: [32, 44] },
+        { mark: 'lyre', figure: drawAedesBack('lyre'), origin: [176, 70], at: [142, 44] },
       ],
     }),
   culex: () =>
     layOut(drawMosquito(MOSQUITOES.culex), {
-      height: 212,
+      height: 206,
       origin: [136, 100],
       unitsPerMm: 29.5,
       callouts: [
@@ -62,7 +62,7 @@ export const GENUS_SHEETS: Record<Genus, () => Sheet> = {
     }),
   anopheles: () =>
     layOut(drawMosquito(MOSQUITOES.anopheles), {
-      height: 256,
+      height: 250,
       origin: [130, 148],
       unitsPerMm: 31,
       callouts: [
@@ -73,24 +73,24 @@ export const GENUS_SHEETS: Record<Genus, () => Sheet> = {
     }),
   hyalomma: () =>
     layOut(drawTick(TICKS.hyalomma), {
-      height: 310,
+      height: 298,
       origin: [160, 108],
       unitsPerMm: 27,
       callouts: [
         { mark: 'ringedLegs', on: 'leg', at: [298, 172] },
         { mark: 'darkShield', on: 'shield', at: [298, 128] },
-        { mark: 'longMouth', on: 'palps', at: [144, 30] },
         { mark: 'bulgingEyes', on: 'eye', at: [262, 76] },
+        { mark: 'longMouth', on: 'palps', at: [144, 30] },
       ],
     }),
   ixodes: () =>
     layOut(drawTick(TICKS.ixodes), {
-      height: 278,
+      height: 272,
       origin: [130, 90],
       unitsPerMm: 47,
       callouts: [
         { mark: 'darkShield', on: 'shield', at: [270, 118] },
-        { mark: 'orangeBody', on: 'rearEdge', at: [142, 246] },
+        { mark: 'orangeBody', on: 'rearEdge', at: [138, 238] },
         { mark: 'longMouth', on: 'palps', at: [110, 24] },
       ],
       insets: [{ mark: 'nymph', figure: drawTick(IXODES_NYMPH), origin: [268, 204], at: [268, 166] }],
