@@ -46,11 +46,12 @@ test('six launches leave one weekly reminder, which comes on Sunday and opens th
   await page.getByRole('radio', { name: '18:00' }).click();
 
   for (let launch = 2; launch <= 6; launch++) {
-    await page.reload();
-    await expect(button(page, 'Time 18:00')).toBeVisible();
+    await page.goto('/');
+    await expect(button(page, 'Settings')).toBeVisible();
   }
   await expect.poll(weeklyTimes).toEqual([{ weekday: 0, hour: 18 }]);
 
+  await button(page, 'Settings').click();
   await tapNextNotification(page, 'weekly');
   await expect(page.getByRole('heading', { name: 'Protection Score' })).toBeVisible();
   await expect(page.getByRole('tablist', { includeHidden: true })).toHaveCount(1);

@@ -40,7 +40,7 @@ test('moving the weekly reminder to earlier today plans it for next week, and do
 
   await press('button', 'Back');
   await screen.findByRole('tab', { name: 'Today' });
-  expect(screen.queryByText('Weekly inspection')).toBeNull();
+  await waitFor(() => expect(screen.queryByText('Weekly inspection')).not.toBeOnTheScreen());
 });
 
 test("a bite's thirty reminders are listed as one row", async () => {

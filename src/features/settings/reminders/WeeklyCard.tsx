@@ -3,12 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/shared/i18n/useFormat';
 import type { Settings } from '@/shared/state/settings';
 import { Card } from '@/shared/ui/Card';
-import { ChoiceChips } from '@/shared/ui/ChoiceChips';
-import { ChoiceList } from '@/shared/ui/ChoiceList';
+import { ChoiceRow } from '@/shared/ui/ChoiceRow';
 import { REMINDER_ICONS } from '@/shared/ui/reminderLooks';
 import { ToggleRow } from '@/shared/ui/ToggleRow';
-
-import { ChoiceRow } from './ChoiceRow';
 
 type Props = { settings: Settings; onChange(patch: Partial<Settings>): void };
 
@@ -29,14 +26,14 @@ export function WeeklyCard({ settings, onChange }: Props) {
       {settings.weeklyEnabled && (
         <>
           <ChoiceRow
-            Choices={ChoiceList}
+            icon="today-outline"
             label={t('reminders.settings.day')}
             options={weekdays.map((value) => ({ value, label: format.weekday(value) }))}
             value={settings.weeklyReminderDay}
             onChange={(weeklyReminderDay) => onChange({ weeklyReminderDay })}
           />
           <ChoiceRow
-            Choices={ChoiceChips}
+            icon="time-outline"
             label={t('reminders.settings.time')}
             options={Array.from({ length: 24 }, (_, value) => ({ value, label: format.hour(value) }))}
             value={settings.weeklyReminderHour}

@@ -58,7 +58,9 @@ describe('the larva reminder', () => {
   });
 
   test('is not planned for terrain or a resolved pin, or when it is turned off', () => {
-    expect(times({ pins: [pinSaved('a', NOW, { status: 'resolved' }), pinSaved('b', NOW, { mode: 'tick', larvaDays: null })] })).toEqual([]);
+    expect(times({ pins: [pinSaved('a', NOW, { status: 'resolved' }), pinSaved('b', NOW, { mode: 'tick', larvaDays: null })] })).toEqual(
+      [],
+    );
     expect(times({ pins: [pinSaved('a', NOW)], larvaEnabled: false })).toEqual([]);
   });
 
@@ -74,7 +76,9 @@ describe('the larva reminder', () => {
   });
 
   test('covers each of 200 pins in time, with at most one a day', () => {
-    const pins = Array.from({ length: 200 }, (_, n) => pinSaved(`${n}`, Date.parse(NOW) - (n * HOUR_MS) / 2, { larvaDays: [7, 10, 14][n % 3] }));
+    const pins = Array.from({ length: 200 }, (_, n) =>
+      pinSaved(`${n}`, Date.parse(NOW) - (n * HOUR_MS) / 2, { larvaDays: [7, 10, 14][n % 3] }),
+    );
     const { upcoming } = plan({ pins });
     expect(new Set(upcoming.map(({ fireAt }) => phoneDateAt(fireAt))).size).toBe(upcoming.length);
     for (const pin of pins) {
