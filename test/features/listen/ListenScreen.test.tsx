@@ -1,6 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { router } from 'expo-router';
 import { AppState } from 'react-native';
 
 import { renderApp } from '@test/support/renderApp';
@@ -30,10 +29,10 @@ test('it shows a tone at the rate that the phone delivers, and none in noise', a
 });
 
 test('the microphone is open only while the user is on the screen and wants it', async () => {
-  const { microphone } = await openListen();
+  const { microphone, notifier } = await openListen();
   const waysOut = [
     [() => moveApp('background'), () => moveApp('active')],
-    [() => act(async () => router.navigate('/guide/compare')), () => press('Back')],
+    [() => act(async () => notifier.tap({ type: 'symptom' })), () => press('Back')],
     [() => press('Stop listening'), () => press('Start listening')],
     [() => press('Back'), () => press(/^Listen/)],
   ];
