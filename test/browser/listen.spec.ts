@@ -6,6 +6,7 @@ import { mix, rumble, sine, toWav } from '@test/support/sound';
 
 import { chromiumOptions } from './support/chromium';
 import { expect, test } from './support/flow';
+import { scheduledNotifications } from './support/notifications';
 import { cutOffServer, openApp } from './support/phone';
 
 const wav = join(tmpdir(), `stillgrass-wingbeat-${process.pid}.wav`);
@@ -26,13 +27,13 @@ test('Listen reads a wingbeat from the microphone, and sends and stores nothing'
   await context.grantPermissions(['microphone']);
   await cutOffServer(page);
   await openApp(page, '/guide', { districtKey: 'kochi-in' });
-  const listen = page.getByRole('button', { name: /Listen Experimental/ });
-  await expect(listen).toBeVisible();
+  // Scheduling the weekly reminder is the last thing that start-up writes.
+  await expect.poll(() => scheduledNotifications(page)).not.toEqual([]);
   const stored = await context.storageState({ indexedDB: true });
   const requests: string[] = [];
   page.on('request', (request) => requests.push(`${request.method()} ${new URL(request.url()).pathname}`));
 
-  await listen.click();
+  await page.getByRole('button', { name: /Listen Experimental/ }).click();
   await expect(page.getByText('Not species identification.')).toBeVisible();
   await expect(page.getByText('480 Hz')).toBeVisible();
   await page.getByRole('button', { name: 'Stop listening' }).click();
