@@ -7,12 +7,13 @@ import type { CalendarDate } from '@/shared/domain/calendar';
 import { useReviseBite } from '@/shared/queries/bites';
 import { remove, useRecordWriter } from '@/shared/queries/records';
 import { useToday } from '@/shared/state/clock';
-import { hideToast, showToast } from '@/shared/state/toast';
+import { showToast } from '@/shared/state/toast';
 import { bitesTable } from '@/shared/storage/bites';
 import { goBack } from '@/shared/ui/goBack';
 import { useAction } from '@/shared/ui/useAction';
 
-export function useBiteWatch(bite: TickBite, onAlarm: () => void) {
+/** `showTop` brings the top of the page into view, where the warning and the "Closed" notice appear. */
+export function useBiteWatch(bite: TickBite, showTop: () => void) {
   const { t } = useTranslation();
   const today = useToday();
   const revise = useReviseBite();
@@ -34,13 +35,12 @@ export function useBiteWatch(bite: TickBite, onAlarm: () => void) {
       setUnsavedUrgency(urgencyOf(record(bite)));
       showToast({ message: t('common.error.save') });
     }
-    if (ticked && raisesAlarm(bite, date, given)) onAlarm();
+    if (ticked && raisesAlarm(bite, date, given)) showTop();
   }
 
   async function setClosed(closed: boolean) {
     await revise(bite.id, (saved) => ({ ...saved, closed }));
-    if (closed) showToast({ message: t('bites.watch.closedHelp') });
-    else hideToast();
+    if (closed) showTop();
   }
 
   return {
