@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { HABITATS, type Habitat } from '@/shared/domain/place';
 
+import type { Option } from './choice';
 import { ChoiceList } from './ChoiceList';
 import type { IconName } from './Icon';
 
@@ -13,16 +14,19 @@ export const HABITAT_ICONS: Record<Habitat, IconName> = {
   pasture: 'paw-outline',
 };
 
-type Props = { value: Habitat | null; onChange(habitat: Habitat): void };
-
-export function HabitatChoice(props: Props) {
+export function useHabitatOptions(): Option<Habitat>[] {
   const { t } = useTranslation();
-  const options = HABITATS.map((habitat) => ({
+  return HABITATS.map((habitat) => ({
     value: habitat,
     label: t(`common.habitat.${habitat}.name`),
     help: t(`common.habitat.${habitat}.help`),
     icon: HABITAT_ICONS[habitat],
   }));
+}
 
-  return <ChoiceList label={t('common.habitat.label')} options={options} {...props} />;
+type Props = { value: Habitat | null; onChange(habitat: Habitat): void };
+
+export function HabitatChoice(props: Props) {
+  const { t } = useTranslation();
+  return <ChoiceList label={t('common.habitat.label')} options={useHabitatOptions()} {...props} />;
 }
