@@ -31,8 +31,7 @@ afterEach(() => jest.useRealTimers());
 test('with nothing saved and no server, Today says so, and trying again brings the score', async () => {
   services.weather.reachable = false;
   await renderApp({ services });
-  await pass(3000);
-  expect(screen.getByText('No weather yet – connect to estimate.')).toBeOnTheScreen();
+  expect(await screen.findByText('No weather yet – connect to estimate.')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: /Feeling unwell/ })).toBeOnTheScreen();
 
   services.weather.reachable = true;
@@ -77,8 +76,7 @@ test('a refresh that hangs leaves the saved score in view, and soon adds the ban
   expect(screen.getByLabelText(score(50))).toBeOnTheScreen();
   expect(screen.queryByText(/Last updated/)).toBeNull();
 
-  await pass(3000);
-  expect(screen.getByText('Last updated 3 days ago')).toBeOnTheScreen();
+  expect(await screen.findByText('Last updated 3 days ago')).toBeOnTheScreen();
 });
 
 test('a missing hour has no score, but the week still shows', async () => {
@@ -96,9 +94,8 @@ test.each([
 ])('with the clock %d days off, there is a reason in place of a score', async (days, reason) => {
   after(days * DAY_MS);
   await renderApp({ services });
-  await pass(3000);
 
-  expect(screen.getByText(reason)).toBeOnTheScreen();
+  expect(await screen.findByText(reason)).toBeOnTheScreen();
   expect(screen.queryByText('Estimated')).toBeNull();
 });
 
