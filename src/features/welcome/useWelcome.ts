@@ -1,10 +1,10 @@
-import { useEffect, useState } from 'react';
-import { BackHandler } from 'react-native';
+import { useState } from 'react';
 
 import { setHome } from '@/shared/queries/home';
 import { useLocate, type LocateFailure } from '@/shared/queries/location';
 import { useSettings } from '@/shared/state/settings';
 import { useAction } from '@/shared/ui/useAction';
+import { useHardwareBack } from '@/shared/ui/useHardwareBack';
 
 const STEPS = ['intro', 'habitat', 'location', 'map'] as const;
 const LOCATION_STEP = STEPS.indexOf('location');
@@ -22,21 +22,15 @@ export function useWelcome() {
     setPosition(STEPS.indexOf('map'));
   });
 
-  useEffect(() => {
-    if (position === 0) return;
-    const hardwareBack = BackHandler.addEventListener('hardwareBackPress', () => {
-      setPosition(position - 1);
-      return true;
-    });
-    return () => hardwareBack.remove();
-  }, [position]);
+  const back = () => setPosition(position - 1);
+  useHardwareBack(position > 0, back);
 
   return {
     step: STEPS[position],
     // The map is a second way through the location step.
     progress: { step: Math.min(position, LOCATION_STEP) + 1, steps: LOCATION_STEP + 1 },
     next: () => setPosition(position + 1),
-    back: () => setPosition(position - 1),
+    back,
     habitat,
     failure,
     locating,
