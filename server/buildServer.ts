@@ -26,8 +26,9 @@ export function buildServer(parts: ServerParts): FastifyInstance {
   server.setNotFoundHandler(() => {
     throw new Refusal('not_found', 'There is nothing at this address');
   });
-  server.addHook('onResponse', async (request, reply) => {
+  server.addHook('onResponse', (request, reply, done) => {
     request.log.debug({ req: request, status: reply.statusCode, ms: Math.round(reply.elapsedTime) }, 'Answered');
+    done();
   });
   drainOnClose(server);
   server.addHook('onClose', () => parts.db.destroy());

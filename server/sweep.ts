@@ -8,8 +8,8 @@ import { addMs, HOUR_MS } from './time';
 import { dropSpentCells } from './weather/cache';
 
 const POSTS_PER_BATCH = 500;
-/** A younger file with no row may belong to an upload that is still on its way. */
-const STRAY_FILE_GRACE_MS = HOUR_MS;
+/** A younger retraction, or file with no row, may concern an upload that is still on its way. */
+const UPLOAD_GRACE_MS = HOUR_MS;
 
 type Parts = Pick<ServerParts, 'db' | 'photos' | 'now'>;
 
@@ -17,6 +17,7 @@ type Parts = Pick<ServerParts, 'db' | 'photos' | 'now'>;
 export async function sweep(parts: Parts, stop: AbortSignal): Promise<void> {
   const { db, now } = parts;
   await db.deleteFrom('quotas').where('resets_at', '<=', now()).execute();
+  await db.deleteFrom('retractions').where('made_at', '<', addMs(now(), -UPLOAD_GRACE_MS)).execute();
   await dropSpentCells(db, now());
 
   const batch = db
@@ -42,7 +43,7 @@ async function removeStrayFiles({ db, photos, now }: Parts, stop: AbortSignal): 
       .execute();
     const inUse = new Set(rows.map((row) => row.photo_id));
     for (const photoId of photoIds.filter((id) => !inUse.has(id))) {
-      if (!(await photos.wasWrittenSince(photoId, addMs(now(), -STRAY_FILE_GRACE_MS)))) await photos.remove([photoId]);
+      if (!(await photos.wasWrittenSince(photoId, addMs(now(), -UPLOAD_GRACE_MS)))) await photos.remove([photoId]);
     }
   }
 }

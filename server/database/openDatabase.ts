@@ -4,9 +4,11 @@ import { Pool } from 'pg';
 import type { Settings } from '../settings';
 import { createWeather } from './migrations/001-weather';
 import { createPosts } from './migrations/002-posts';
+import { createFeed } from './migrations/003-feed';
+import { createRetractions } from './migrations/004-retractions';
 import type { Database, Tables } from './tables';
 
-const MIGRATIONS = { '001-weather': createWeather, '002-posts': createPosts };
+const MIGRATIONS = { '001-weather': createWeather, '002-posts': createPosts, '003-feed': createFeed, '004-retractions': createRetractions };
 
 /** Connects and applies pending migrations. Kysely's migrator holds a lock, so instances may start together. */
 export async function openDatabase(settings: Pick<Settings, 'DATABASE_URL' | 'DATABASE_CONNECTIONS'>): Promise<Database> {

@@ -33,6 +33,8 @@ export type Tables = {
   };
   reports: { post_id: string; reporter_id: string };
   quotas: { author_id: string; action: 'post' | 'report'; used: number; resets_at: Date };
+  /** An author's recent deletes: of one post, or with no `post_id` of all. */
+  retractions: { author_id: string; number: Generated<string>; post_id: string | null; made_at: Date };
   bans: { author_id: string; banned_at: Date };
 };
 

@@ -1,3 +1,5 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+
 import type { FastifyInstance } from 'fastify';
 
 import { SECOND_MS } from '../time';
@@ -9,9 +11,10 @@ export function drainOnClose(server: FastifyInstance): void {
   let isClosing = false;
   server.addHook('preClose', async () => {
     isClosing = true;
-    setTimeout(() => server.server.closeAllConnections(), GRACE_MS).unref();
+    void sleep(GRACE_MS, null, { ref: false }).then(() => server.server.closeAllConnections());
   });
-  server.addHook('onSend', async (_request, reply) => {
+  server.addHook('onSend', (_request, reply, _payload, done) => {
     if (isClosing) reply.header('connection', 'close');
+    done();
   });
 }

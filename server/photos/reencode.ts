@@ -6,6 +6,7 @@ import { Refusal } from '../http/refusal';
 
 const LONGEST_ACCEPTED_SIDE = 4096;
 const LONGEST_SIDE: Record<PhotoSize, number> = { photo: 1280, thumbnail: 480 };
+const LONGEST_QUEUE = 50;
 const JPEG_START = Buffer.from([0xff, 0xd8, 0xff]);
 
 // One photo at a time on one thread, and no cache: uploads then can't take the cores or the memory that the feed needs.
@@ -26,7 +27,10 @@ function shrink(jpeg: Buffer, size: PhotoSize): Promise<Buffer> {
 }
 
 /** Draws the pixels afresh, upright, so that nothing else in the file (GPS tags, appended data) is kept. */
-export function reencodePhoto(base64: string): Promise<PhotoFiles> {
+export async function reencodePhoto(base64: string): Promise<PhotoFiles> {
+  // Waiting photos are held in memory. This is a failure and not a refusal, so the app tries again by itself.
+  if (inTurn.pendingCount >= LONGEST_QUEUE) throw new Error('Too many photos are waiting to be encoded');
+
   return inTurn(async () => {
     const jpeg = Buffer.from(base64, 'base64');
     // sharp picks its decoder by the first bytes, and would take SVG and a dozen other formats.

@@ -1,39 +1,24 @@
-import { sql } from 'kysely';
-
-import type { FeedPage } from '@stillgrass/contract/posts';
+import { CompiledQuery } from 'kysely';
 
 import { cursorAfter, type FeedQuery } from './inputs';
-import { expiryLine, PUBLIC_COLUMNS, toPost } from './rows';
+import { expiryLine, POST_JSON } from './rows';
 import type { Database } from '../database/tables';
 
 /** Towns of one name that lie further apart than this have separate feeds. */
 const DISTRICT_REACH_CELLS = 10;
-const CELLS_AROUND_THE_EARTH = 3600;
+const FROM_THE_TOP = { createdAt: 'infinity', id: '00000000-0000-0000-0000-000000000000' };
 
-export async function readFeed(db: Database, { district, cell, mode, cursor, limit }: FeedQuery, at: Date): Promise<FeedPage> {
-  let newest = db
-    .selectFrom('posts')
-    .select(PUBLIC_COLUMNS)
-    .where((eb) => eb.not('hidden'))
-    .where('mode', '=', mode)
-    .where('created_at', '>', expiryLine(at))
-    .orderBy('created_at', 'desc')
-    .orderBy('id', 'desc')
-    .limit(limit + 1);
-  if (cursor) newest = newest.where((eb) => eb(eb.refTuple('created_at', 'id'), '<', eb.tuple(cursor.createdAt, cursor.id)));
+/** The function is in migrations/003-feed.ts. */
+const NEWEST_POSTS = `select ${POST_JSON}::text as json from newest_posts($1, $2, $3, $4, $5, $6, $7, $8, $9)`;
 
-  const inCell = newest.where('cell_row', '=', cell.row).where('cell_column', '=', cell.column);
-  const elsewhereInDistrict = newest.where('district_key', '=', district).where(sql<boolean>`
-    (cell_row, cell_column) <> (${cell.row}, ${cell.column})
-    and cell_row between ${cell.row - DISTRICT_REACH_CELLS} and ${cell.row + DISTRICT_REACH_CELLS}
-    and abs(cell_column - ${cell.column}) not between ${DISTRICT_REACH_CELLS + 1} and ${CELLS_AROUND_THE_EARTH - DISTRICT_REACH_CELLS - 1}`);
+/** Gives the contract's `FeedPage` as JSON text. */
+export async function readFeed(db: Database, { district, cell, mode, cursor, limit }: FeedQuery, at: Date): Promise<string> {
+  const before = cursor ?? FROM_THE_TOP;
+  const values = [mode, district, cell.row, cell.column, DISTRICT_REACH_CELLS, expiryLine(at), before.createdAt, before.id, limit + 1];
+  const { rows } = await db.executeQuery<{ json: string }>(CompiledQuery.raw(NEWEST_POSTS, values));
 
-  // Two index scans that each stop after a page. One scan with OR would sort the whole district.
-  const { rows } = await sql<
-    Parameters<typeof toPost>[0]
-  >`${inCell} union all ${elsewhereInDistrict} order by created_at desc, id desc limit ${limit + 1}`.execute(db);
-
-  const posts = rows.slice(0, limit).map(toPost);
+  const posts = rows.slice(0, limit).map((row) => row.json);
   const last = posts.at(-1);
-  return { posts, nextCursor: last && rows.length > limit ? cursorAfter(last) : null };
+  const nextCursor = last && rows.length > limit ? cursorAfter(JSON.parse(last)) : null;
+  return `{"posts":[${posts.join()}],"nextCursor":${JSON.stringify(nextCursor)}}`;
 }

@@ -1,4 +1,4 @@
-import { gzipSync } from 'node:zlib';
+import { constants, gzipSync } from 'node:zlib';
 
 import type { FastifyInstance } from 'fastify';
 
@@ -12,9 +12,9 @@ import { PHOTO_SIZES } from '../photos/photoFolder';
 
 export async function postReadRoutes(server: FastifyInstance, { db, photos, now }: ServerParts): Promise<void> {
   server.get('/v1/posts', async (request, reply) => {
-    const page = JSON.stringify(await readFeed(db, parseInput(feedQuerySchema, request.query), now()));
+    const page = await readFeed(db, parseInput(feedQuerySchema, request.query), now());
     reply.header('cache-control', 'no-store');
-    return negotiateGzip(request, reply) ? gzipSync(page) : page;
+    return negotiateGzip(request, reply) ? gzipSync(page, { level: constants.Z_BEST_SPEED }) : page;
   });
 
   for (const size of PHOTO_SIZES) {

@@ -8,9 +8,9 @@ import type { ServerParts } from '../parts';
 import { HOUR_MS } from '../time';
 import { authorIdOf } from './author';
 import { createPost } from './createPost';
-import { deletePosts } from './deletePosts';
 import { postParamsSchema, uploadSchema, writeHeadersSchema } from './inputs';
 import { reportPost } from './reportPost';
+import { beginUpload, retract, type Uploader } from './retractions';
 
 const callerOf = (request: FastifyRequest) => authorIdOf(parseInput(writeHeadersSchema, request.headers)[DEVICE_ID_HEADER]);
 const postIdOf = (request: FastifyRequest) => parseInput(postParamsSchema, request.params).id;
@@ -25,8 +25,11 @@ export async function postWriteRoutes(server: FastifyInstance, parts: ServerPart
   });
   server.addHook('onRequest', server.rateLimit());
 
-  server.post('/v1/posts', async (request, reply) => {
-    const { post, isNew } = await createPost(parts, callerOf(request), parseInput(uploadSchema, request.body));
+  // An upload begins with its headers, since a delete can overtake the body.
+  server.decorateRequest('uploader', null);
+  const onRequest = async (request: FastifyRequest) => request.setDecorator('uploader', await beginUpload(parts.db, callerOf(request)));
+  server.post('/v1/posts', { onRequest }, async (request, reply) => {
+    const { post, isNew } = await createPost(parts, request.getDecorator<Uploader>('uploader'), parseInput(uploadSchema, request.body));
     return reply.code(isNew ? 201 : 200).send(post);
   });
 
@@ -36,13 +39,13 @@ export async function postWriteRoutes(server: FastifyInstance, parts: ServerPart
   });
 
   server.delete('/v1/posts/:id', async (request, reply) => {
-    const count = await deletePosts(parts, (eb) => eb.and({ id: postIdOf(request), author_id: callerOf(request) }));
+    const count = await retract(parts, callerOf(request), postIdOf(request));
     if (count === 0) throw new Refusal('not_found', 'This device has no such post');
     return reply.code(204).send();
   });
 
   server.delete('/v1/posts', async (request, reply) => {
-    await deletePosts(parts, (eb) => eb('author_id', '=', callerOf(request)));
+    await retract(parts, callerOf(request));
     return reply.code(204).send();
   });
 }

@@ -85,3 +85,9 @@ test('sample posts appear once in whatever feed is read, and only when asked for
   const restarted = await start({ samplePosts: true });
   expect((await restarted.feed(feed)).body.posts.map((post) => post.id)).toEqual(posts.map((post) => post.id));
 });
+
+test('a cell that is read under two district names at once gets its samples once', async () => {
+  const server = await start({ samplePosts: true });
+  await Promise.all(['grid:384:271', 'izmir-tr'].map((district) => server.feed({ district })));
+  expect(await server.captions()).toHaveLength(3);
+});

@@ -1,9 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { once } from 'node:events';
 import { rm, writeFile } from 'node:fs/promises';
-import { request } from 'node:http';
 
-import { newPost, refusal, statusesOf, times } from './support/client';
+import { refusal, statusesOf, times } from './support/client';
 import { startDatabaseProxy } from './support/loopback';
 import { setUpSite } from './support/site';
 
@@ -72,11 +70,7 @@ test('while the photo folder cannot be written, uploads fail in a way that the a
 
 test('a body that is cut halfway stores nothing', async () => {
   const server = await site.start();
-  const body = JSON.stringify(await newPost({ id: ids[0] }));
-  const headers = { 'content-type': 'application/json', 'content-length': body.length, 'x-device-id': device };
-  const upload = request(`${server.url}/v1/posts`, { method: 'POST', headers });
-  upload.write(body.slice(0, body.length / 2), () => upload.destroy());
-  await once(upload, 'error');
+  await (await server.postHalf({ id: ids[0] }, device)).cut();
 
   expect(statusesOf(await sendAll(server))).toEqual([201, 201, 201]);
   await expectEachWholeAndOnce(server);

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 
@@ -14,6 +15,7 @@ test('after 30 days a post is out of reach at once, and the sweep leaves nothing
   const { body: old } = await server.post();
   await server.report(old.id);
   await server.weather();
+  await server.call('DELETE', '/v1/posts', { device: randomUUID() });
   site.advance(DAY_MS);
   const { body: younger } = await server.post();
 
@@ -23,7 +25,7 @@ test('after 30 days a post is out of reach at once, and the sweep leaves nothing
 
   await sweepNow(server);
   expect(await site.rowsOf('posts')).toMatchObject([{ id: younger.id }]);
-  for (const table of ['reports', 'quotas', 'weather_cells']) expect(await site.rowsOf(table)).toEqual([]);
+  for (const table of ['reports', 'quotas', 'retractions', 'weather_cells']) expect(await site.rowsOf(table)).toEqual([]);
   expect(await site.photoFiles()).toHaveLength(2);
   expect((await server.get(younger.photoPath)).status).toBe(200);
 });

@@ -1,4 +1,5 @@
 import type { FastifyInstance } from 'fastify';
+import pLimit from 'p-limit';
 
 import { FEED_PAGE_MAX } from '@stillgrass/contract/limits';
 import type { Mode } from '@stillgrass/contract/mode';
@@ -38,6 +39,8 @@ const pictureOf = (scene: Scene) => (pictures[scene] ??= drawPicture(scene).then
 /** Stores sample posts in a feed just before it is first read, so that they are there wherever the preview's home is. */
 export function addSamplePosts(server: FastifyInstance, parts: ServerParts): void {
   const filledFeeds = new Map<string, Promise<void>>();
+  // Feeds overlap, so each must see what the one before it stored.
+  const inTurn = pLimit(1);
 
   // Those of an earlier run go, so that the samples are always as recent as listed.
   server.addHook('onReady', async () => {
@@ -49,14 +52,14 @@ export function addSamplePosts(server: FastifyInstance, parts: ServerParts): voi
     if (!feed) return;
     const feedName = JSON.stringify([feed.district, feed.cell, feed.mode]);
     const warn = (error: unknown) => request.log.warn({ err: error }, 'The sample posts could not be stored');
-    if (!filledFeeds.has(feedName)) filledFeeds.set(feedName, fillFeed(parts, feed, feedName).catch(warn));
+    if (!filledFeeds.has(feedName)) filledFeeds.set(feedName, inTurn(fillFeed, parts, feed, feedName).catch(warn));
     await filledFeeds.get(feedName);
   });
 }
 
 async function fillFeed({ db, photos, now }: ServerParts, { district, cell, mode }: FeedQuery, feedName: string): Promise<void> {
-  const { posts } = await readFeed(db, { district, cell, mode, limit: FEED_PAGE_MAX }, now());
-  const showsNeighboursSamples = posts.some(({ authorId }) => AUTHORS.includes(authorId));
+  const page = await readFeed(db, { district, cell, mode, limit: FEED_PAGE_MAX }, now());
+  const showsNeighboursSamples = AUTHORS.some((author) => page.includes(author));
   if (showsNeighboursSamples) return;
 
   const rows = SAMPLES.filter((sample) => sample.mode === mode).map(async ({ scene, author, hoursAgo, caption, spot }) => ({

@@ -1,5 +1,7 @@
 import sharp from 'sharp';
 
+import { reencodePhoto } from '@stillgrass/server/photos/reencode';
+
 import { base64Of, blankPicture, refusal } from '../support/client';
 import { setUpSite } from '../support/site';
 
@@ -49,4 +51,10 @@ test('a side of 4096 pixels is the limit', async () => {
 
 test('a body over 2 MB is refused', async () => {
   expect(await (await site.start()).post({ photo: 'A'.repeat(2 * 1024 * 1024) })).toMatchObject(refusal(413, 'too_large'));
+});
+
+test('at most fifty photos wait in memory for their turn', async () => {
+  const photo = await base64Of(blankPicture().jpeg());
+  const results = await Promise.allSettled(Array.from({ length: 60 }, () => reencodePhoto(photo)));
+  expect(results.filter(({ status }) => status === 'fulfilled')).toHaveLength(50);
 });

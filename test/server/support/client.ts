@@ -1,4 +1,6 @@
 import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
+import { request } from 'node:http';
 
 import sharp from 'sharp';
 
@@ -28,6 +30,19 @@ export function clientOf(url) {
     return { status: response.status, headers: Object.fromEntries(response.headers), body: isJson ? JSON.parse(bytes.toString()) : bytes };
   }
 
+  /** Sends the first half of an upload, and leaves it open. */
+  async function postHalf(fields, device) {
+    const body = Buffer.from(JSON.stringify(await newPost(fields)));
+    const headers = { 'content-type': 'application/json', 'content-length': body.length, 'x-device-id': device, expect: '100-continue' };
+    const upload = request(`${url}/v1/posts`, { method: 'POST', headers });
+    await once(upload, 'continue');
+    await new Promise((resolve) => upload.write(body.subarray(0, body.length >> 1), resolve));
+    return {
+      cut: () => once(upload.destroy(), 'error'),
+      finish: async () => (await once(upload.end(body.subarray(body.length >> 1)), 'response'))[0].resume().statusCode,
+    };
+  }
+
   const get = (path, headers?) => call('GET', path, { headers });
   const feed = (query = {}) =>
     get(`/v1/posts?${new URLSearchParams({ district: 'izmir-tr', cell: '384:271', mode: 'mosquito', ...query })}`);
@@ -40,6 +55,7 @@ export function clientOf(url) {
     get,
     feed,
     report,
+    postHalf,
     captions: async (query?) => (await feed(query)).body.posts.map((post) => post.caption),
     post: async (fields?, device = randomUUID()) => call('POST', '/v1/posts', { device, body: await newPost(fields) }),
     reportThrice: (id) => Promise.all([report(id), report(id), report(id)]),

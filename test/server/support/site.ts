@@ -80,7 +80,7 @@ export function setUpSite() {
       await sql`lock table bans`.execute(trx);
       const release = () => trx.isRolledBack || trx.rollback().execute();
       site.afterTest(release);
-      const held = sql`select from pg_locks where pg_backend_pid() = any(pg_blocking_pids(pid)) and not granted`;
+      const held = sql`select from pg_locks where not granted and database = (select oid from pg_database where datname = current_database())`;
       return { release, untilHolding: (count) => until(async () => (await held.execute(trx)).rows.length >= count) };
     },
   };
@@ -96,7 +96,7 @@ export function setUpSite() {
   });
   afterEach(async () => {
     while (cleanups.length > 0) await cleanups.pop()();
-    for (const table of ['posts', 'quotas', 'bans', 'weather_cells']) await site.db.deleteFrom(table).execute();
+    for (const table of ['posts', 'quotas', 'bans', 'retractions', 'weather_cells']) await site.db.deleteFrom(table).execute();
     await rm(site.photoDir, { recursive: true, force: true });
   });
   afterAll(async () => {
