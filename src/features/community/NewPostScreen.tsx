@@ -25,11 +25,11 @@ function PostForm() {
   const { t } = useTranslation();
   const form = useNewPost();
   const scroll = useRef<ScrollView>(null);
-  const fieldTops = useRef({ photo: 0, caption: 0 });
+  const photoHeight = useRef(0);
 
   function submit() {
     const fault = form.submit();
-    if (fault) scroll.current?.scrollTo({ y: fieldTops.current[fault] });
+    if (fault) scroll.current?.scrollTo({ y: fault === 'photo' ? 0 : photoHeight.current });
   }
 
   const footer = (
@@ -41,9 +41,9 @@ function PostForm() {
 
   return (
     <Screen title={t('community.form.title')} scrollRef={scroll} footer={footer}>
-      <PhotoField {...form.photo} />
+      <View onLayout={({ nativeEvent }) => (photoHeight.current = nativeEvent.layout.height)}>
+<PhotoField {...form.photo} /></View>
       <ModeSwitch value={form.mode} onChange={(mode) => updateDraft({ mode })} />
-      <View onLayout={({ nativeEvent }) => (fieldTops.current.caption = nativeEvent.layout.y)}>
         <TextField
           multiline
           label={t('community.form.caption')}
@@ -53,7 +53,6 @@ function PostForm() {
           error={form.mustRephrase ? t('community.form.rephrase') : null}
           onChangeText={(caption) => updateDraft({ caption })}
         />
-      </View>
       <LocationCard {...form.location} />
     </Screen>
   );

@@ -7,11 +7,13 @@ import { EmptyState } from '@/shared/ui/EmptyState';
 import { goBack } from '@/shared/ui/goBack';
 import { Notice } from '@/shared/ui/Notice';
 import { Screen } from '@/shared/ui/Screen';
-import { Text } from '@/shared/ui/Text';
 
+import { Caption } from './components/Caption';
 import { ServerPhoto } from './components/Photo';
 import { PostFacts } from './components/PostFacts';
 import { PostOptions, PostOptionsButton } from './components/PostOptions';
+import { SightingMap } from './components/SightingMap';
+import { pointOf } from './postPlace';
 import { usePost } from './usePost';
 
 type Props = { id: string };
@@ -29,6 +31,7 @@ export function PostScreen({ id }: Props) {
     );
   }
 
+  const point = pointOf(post);
   return (
     <Screen
       title={t(`community.post.title.${post.mode}`)}
@@ -36,8 +39,9 @@ export function PostScreen({ id }: Props) {
     >
       <ServerPhoto path={post.photoPath} uncropped style={{ borderRadius: radius.lg }} />
       <Card>
-        {post.caption !== '' && <Text selectable>{post.caption}</Text>}
+        <Caption selectable text={post.caption} />
         <PostFacts post={post} isOwn={isOwn} />
+        {point && <SightingMap id={id} mode={post.mode} {...point} />}
       </Card>
       <Notice text={t('community.post.unchecked')} />
       {showsOptions && <PostOptions post={post} isOwn={isOwn} onClose={() => setShowsOptions(false)} onRemoved={goBack} />}

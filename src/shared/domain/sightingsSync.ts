@@ -4,7 +4,7 @@ import type { FeedPage, Post } from '@stillgrass/contract/posts';
 import { HOUR_MS } from './calendar';
 import type { Listing } from './sightings';
 
-/** Four posts fill the score's +10, so it rests only on posts that the server has just confirmed. */
+/** Covers the four posts that fill the score's +10. */
 const TOP_UP = 5;
 /** The newest visible posts that are kept for the map and for the feed offline. */
 const KEPT = FEED_PAGE_MAX;
@@ -50,9 +50,8 @@ export async function syncSightings({ saved, readPage, isAllowed, now }: Sync): 
     const { posts: older, nextCursor } = await readPage({ limit, cursor });
     posts.push(...older);
 
-    const visible = posts.filter(isAllowed).length;
-    if (!nextCursor || visible >= KEPT) break;
-    const joined = known && visible >= TOP_UP && joinNewest({ posts, nextCursor }, known.posts);
+    if (!nextCursor || posts.filter(isAllowed).length >= KEPT) break;
+    const joined = known && joinNewest({ posts, nextCursor }, known.posts);
     if (joined) return { ...known, posts: trim(joined, isAllowed), askedAt };
     cursor = nextCursor;
   }

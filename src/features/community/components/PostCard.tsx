@@ -4,10 +4,10 @@ import { memo } from 'react';
 import { space } from '@/shared/theme/tokens';
 import { Card } from '@/shared/ui/Card';
 import { Row, Stack } from '@/shared/ui/Stack';
-import { Text } from '@/shared/ui/Text';
 import { Touchable } from '@/shared/ui/Touchable';
 import type { Post } from '@stillgrass/contract/posts';
 
+import { Caption } from './Caption';
 import { ServerPhoto } from './Photo';
 import { PostFacts } from './PostFacts';
 import { PostOptionsButton } from './PostOptions';
@@ -19,7 +19,7 @@ export const PostCard = memo(function PostCard({ post, isOwn, onOptions }: Props
     <Card role="article" style={{ padding: 0, gap: 0, overflow: 'hidden' }}>
       <Touchable onPress={() => router.navigate(`/posts/${post.id}`)}>
         <ServerPhoto path={post.thumbnailPath} style={{ aspectRatio: 16 / 10 }} />
-        {post.caption !== '' && <Text style={{ paddingHorizontal: space.lg, paddingTop: space.md }}>{post.caption}</Text>}
+        <Caption text={post.caption} style={{ paddingHorizontal: space.lg, paddingTop: space.md }} />
       </Touchable>
       <Row style={{ padding: space.xs, paddingStart: space.lg }}>
         <Stack fill>

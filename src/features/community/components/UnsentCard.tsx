@@ -13,6 +13,7 @@ import { Text } from '@/shared/ui/Text';
 import { useAction } from '@/shared/ui/useAction';
 
 import { usePostActions } from '../usePostActions';
+import { Caption } from './Caption';
 import { DeletePostDialog } from './DeletePostDialog';
 import { KeptPhoto } from './Photo';
 import { SyncBadge } from './SyncBadge';
@@ -54,13 +55,13 @@ export function UnsentCard({ post }: Props) {
         <KeptPhoto id={post.id} style={{ width: 88, height: 88, borderRadius: radius.md }} />
         <Stack gap="xs" fill={!largeText}>
           <SyncBadge state={post.syncState} />
-          {post.caption !== '' && <Text>{post.caption}</Text>}
+          <Caption text={post.caption} />
           <Text variant="caption" muted>
             {reason ? t(`community.outbox.failure.${reason}`) : progress}
           </Text>
         </Stack>
       </Stack>
-      <Row wrap justify="flex-end">
+      <Row wrap gap="none" justify="flex-end">
         <Button variant="text" label={t('common.discard.confirm')} onPress={() => setDiscarding(true)} />
         {canEdit && <Button variant="text" label={t('common.action.edit')} onPress={() => reopen.run(post)} />}
         {reason && <Button variant="secondary" icon="refresh" label={t('community.outbox.retry')} onPress={() => retry.run(post)} />}
