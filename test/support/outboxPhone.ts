@@ -43,10 +43,12 @@ export async function createOutboxPhone(community: CommunityApi) {
         const step = () => (steps++ < killAtStep ? undefined : new Promise(() => resolve('killed')));
         const mortal = (calls) =>
           new Proxy(calls, {
-            get: (_, name) => async (...args) => {
-              await step();
-              return calls[name](...args).finally(step);
-            },
+            get:
+              (_, name) =>
+              async (...args) => {
+                await step();
+                return calls[name](...args).finally(step);
+              },
           });
 
         workOutbox({

@@ -42,17 +42,18 @@ function PostForm() {
   return (
     <Screen title={t('community.form.title')} scrollRef={scroll} footer={footer}>
       <View onLayout={({ nativeEvent }) => (photoHeight.current = nativeEvent.layout.height)}>
-<PhotoField {...form.photo} /></View>
+        <PhotoField {...form.photo} />
+      </View>
       <ModeSwitch value={form.mode} onChange={(mode) => updateDraft({ mode })} />
-        <TextField
-          multiline
-          label={t('community.form.caption')}
-          placeholder={t('community.form.captionHint')}
-          limit={CAPTION_MAX}
-          value={form.caption}
-          error={form.mustRephrase ? t('community.form.rephrase') : null}
-          onChangeText={(caption) => updateDraft({ caption })}
-        />
+      <TextField
+        multiline
+        label={t('community.form.caption')}
+        placeholder={t('community.form.captionHint')}
+        limit={CAPTION_MAX}
+        value={form.caption}
+        error={form.mustRephrase ? t('community.form.rephrase') : null}
+        onChangeText={(caption) => updateDraft({ caption })}
+      />
       <LocationCard {...form.location} />
     </Screen>
   );

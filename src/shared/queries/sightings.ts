@@ -35,13 +35,14 @@ export function sightingsQuery(community: CommunityApi, scope: FeedScope) {
   return queryOptions({
     queryKey: ['sightings', scope],
     queryFn: ({ client, queryKey }) => {
- forgetOldDistricts(client);
- return syncSightings({
+      forgetOldDistricts(client);
+      return syncSightings({
         saved: client.getQueryData<Sightings>(queryKey),
         readPage: (paging) => community.listPosts({ ...scope, ...paging }),
         isAllowed: allowedBy(useModeration.getState()),
         now: new Date(),
-      });},
+      });
+    },
     meta: { saved: true },
     staleTime: ({ state }) => (state.dataUpdatedAt < LAUNCHED_AT ? 0 : POSTS_FRESH_MS),
   });

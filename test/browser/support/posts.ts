@@ -21,7 +21,13 @@ export async function chooseFile(page: Page, buffer: Buffer) {
 }
 
 export async function submitPost(page: Page, caption: string, photo?: Buffer) {
-  await chooseFile(page, photo ?? (await sharp({ create: { width: 64, height: 48, channels: 3, background: 'green' } }).jpeg().toBuffer()));
+  await chooseFile(
+    page,
+    photo ??
+      (await sharp({ create: { width: 64, height: 48, channels: 3, background: 'green' } })
+        .jpeg()
+        .toBuffer()),
+  );
   await expect(page.getByRole('button', { name: 'Remove photo' })).toBeVisible();
   await page.getByRole('textbox', { name: 'Caption' }).fill(caption);
   await page.getByRole('button', { name: 'Post', exact: true }).click();

@@ -6,14 +6,12 @@ import { aDevice, aPostIn, ACCRA } from '@test/support/posts';
 import { renderApp } from '@test/support/renderApp';
 import { createTestServices } from '@test/support/testServices';
 
+import { press } from './press';
+
 let services;
 
 beforeEach(async () => (services = await createTestServices()));
 
-const press = async (name) => {
-  const [button] = await screen.findAllByRole('button', { name });
-  await act(async () => fireEvent.press(button));
-};
 const publish = (caption, author = aDevice()) => services.community.createPost(aPostIn(ACCRA, { caption }), author);
 const rowCount = () => screen.UNSAFE_getByType(FlatList).props.data.length;
 

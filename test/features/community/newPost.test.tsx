@@ -4,12 +4,10 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { renderApp } from '@test/support/renderApp';
 import { createTestServices } from '@test/support/testServices';
 
+import { press } from './press';
+
 let app;
 
-const press = async (name) => {
-  const [button] = await screen.findAllByRole('button', { name });
-  await act(async () => fireEvent.press(button));
-};
 const type = (caption) => act(async () => fireEvent.changeText(screen.getByLabelText('Caption'), caption));
 const setLocation = (isOn) => act(async () => fireEvent(screen.getByRole('switch', { name: 'Add location' }), 'valueChange', isOn));
 
@@ -45,7 +43,7 @@ it('warns while the point is at home, and posts the moved point, rounded', async
   await setLocation(true);
   expect(await screen.findByText(/^This point is at your home/)).toBeOnTheScreen();
 
-  await act(async () => app.map.page().post({ type: 'tap', lat: 5.61234, lon: -0.18765 }));
+  await act(async () => app.map.page().post({ type: 'tap', point: { lat: 5.61234, lon: -0.18765 }, markerId: null }));
   expect(screen.queryByText(/^This point is at your home/)).toBeNull();
   await postAndWait();
   expect(app.community.stored()).toMatchObject([{ lat: 5.612, lon: -0.188 }]);
