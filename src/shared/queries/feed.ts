@@ -19,6 +19,9 @@ import { sightingsQuery, useVisiblePosts } from './sightings';
 
 type Page = FeedPage & Listing;
 
+/** Coming back to a scrolled feed after this long starts again from its top. */
+const PLACE_KEPT_MS = 10 * MINUTE_MS;
+
 /** A refetch downloads every loaded page again, so a feed that was scrolled refreshes only when the user asks. */
 const unlessScrolled = ({ state }: { state: { data?: InfiniteData<Page> } }) => !state.data?.pages[1];
 
@@ -43,7 +46,6 @@ function feedQuery(community: CommunityApi, scope: FeedScope) {
     },
     getNextPageParam: (page) => page.nextCursor,
     staleTime: MINUTE_MS,
-    gcTime: 10 * MINUTE_MS,
     refetchOnMount: unlessScrolled,
     refetchOnWindowFocus: unlessScrolled,
     refetchOnReconnect: unlessScrolled,
@@ -57,6 +59,12 @@ export function useFeed(scope: FeedScope, isOnScreen: boolean) {
   const options = feedQuery(community, scope);
   const { data: saved } = useQuery({ ...sightingsQuery(community, scope), subscribed: isOnScreen });
   const { data, isError, isFetching, hasNextPage, fetchNextPage, refetch } = useInfiniteQuery({ ...options, subscribed: isOnScreen });
+
+  useEffect(() => {
+    const { queryKey } = feedQuery(community, scope);
+    const state = queryClient.getQueryState(queryKey);
+    if (isOnScreen && state?.data?.pages[1] && Date.now() - state.dataUpdatedAt > PLACE_KEPT_MS) queryClient.resetQueries({ queryKey });
+  }, [isOnScreen, community, scope, queryClient]);
 
   const listing = useMemo(() => {
     if (!data?.pages[0]) return saved;

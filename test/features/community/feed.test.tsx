@@ -2,6 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { FlatList } from 'react-native';
 
+import { HOUR_MS } from '@/shared/domain/calendar';
 import { aDevice, aPostIn, ACCRA } from '@test/support/posts';
 import { renderApp } from '@test/support/renderApp';
 import { createTestServices } from '@test/support/testServices';
@@ -32,6 +33,22 @@ it('loads the feed a page at a time, and a refresh reads only the first', async 
   await press('Refresh');
   expect(await screen.findByText('Fresh larvae')).toBeOnTheScreen();
   expect(listPosts).toHaveBeenCalledTimes(1);
+});
+
+it('starts from the newest posts when a scrolled feed is opened again an hour later', async () => {
+  await flood(25);
+  await renderApp({ services, path: '/community' });
+  await press('Show older posts');
+  await waitFor(() => expect(rowCount()).toBe(25));
+  await act(async () => router.navigate('/'));
+
+  await publish('Fresh larvae');
+  const realNow = Date.now;
+  jest.spyOn(Date, 'now').mockImplementation(() => realNow() + HOUR_MS);
+  await act(async () => router.navigate('/community'));
+  Date.now.mockRestore();
+  expect(await screen.findByText('Fresh larvae')).toBeOnTheScreen();
+  await waitFor(() => expect(rowCount()).toBe(20));
 });
 
 it('reaches the posts behind a blocked author who filled every page, in the feed and in the score', async () => {
