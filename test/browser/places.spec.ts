@@ -11,7 +11,7 @@ test('weekend trip: a forest is read with no signal, an outing is planned, its r
   const forestCard = page.getByRole('radio', { name: /^Eibsee woods/ });
   const savedWeather = () => page.evaluate(() => Object.keys(localStorage).filter((key) => key.includes('weather')));
 
-  await openApp(page, '/', { mode: 'tick', habitat: 'urban', homeLat: 48.137, homeLon: 11.576 });
+  await openApp(page, '/', { mode: 'tick', habitat: 'urban', homeLat: 48.137, homeLon: 11.576, weeklyEnabled: false });
   await button('Add a place').click();
   await page.getByRole('textbox', { name: 'Place name or coordinates' }).fill('47,492 11,095');
   await button('Use this spot').click();

@@ -5,6 +5,9 @@ import { cutOffServer, openApp } from './support/phone';
 import { springTest } from './support/springWeather';
 import { factorRows, forecastCells, gauge, readScore } from './support/today';
 
+// On some weekdays a jump of the clock would raise the weekly notification over the buttons.
+const IN_TOWN = { mode: 'tick', habitat: 'urban', weeklyEnabled: false } as const;
+
 test('acceptance 1: a fresh install with location allowed shows a score, its level, "Estimated" and seven days', async ({ page }) => {
   await page.goto('/');
   await page.getByRole('button', { name: 'Continue' }).click();
@@ -23,7 +26,7 @@ test('acceptance 1: a fresh install with location allowed shows a score, its lev
 });
 
 springTest('acceptance 5: changing the habitat from urban to forest raises the tick score 2.8 times', async ({ page }) => {
-  await openApp(page, '/', { mode: 'tick', habitat: 'urban' });
+  await openApp(page, '/', IN_TOWN);
   expect(await readScore(page)).toBe(30);
 
   await page.getByRole('button', { name: 'Settings' }).click();
@@ -37,7 +40,7 @@ springTest('acceptance 5: changing the habitat from urban to forest raises the t
 
 springTest('acceptance 8: offline, the saved score shows under a "Last updated" banner', async ({ page, context }) => {
   const banner = page.getByText(/^Last updated/);
-  await openApp(page, '/', { mode: 'tick', habitat: 'urban' });
+  await openApp(page, '/', IN_TOWN);
   expect(await readScore(page)).toBe(30);
   await expect(banner).toBeHidden();
 
@@ -53,7 +56,7 @@ springTest('acceptance 8: offline, the saved score shows under a "Last updated" 
 });
 
 springTest('weather saved three days ago scores today, through failed refreshes and restarts, until it runs out', async ({ page }) => {
-  await openApp(page, '/', { mode: 'tick', habitat: 'urban' });
+  await openApp(page, '/', IN_TOWN);
   expect(await readScore(page)).toBe(30);
 
   await cutOffServer(page);

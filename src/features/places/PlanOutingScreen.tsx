@@ -18,7 +18,7 @@ export function PlanOutingScreen(suggested: Suggestion) {
 
   return (
     <Screen title={t('places.outing.plan')} footer={<Button label={t('places.outing.save')} busy={save.busy} onPress={save.run} />}>
-      <ChoiceChips label={t('places.outing.place')} options={options} value={place.id} onChange={choosePlace} />
+      <ChoiceChips<string> label={t('places.outing.place')} options={options} value={place.id} onChange={choosePlace} />
       <WeekdayChoice dates={week.dates} value={date} onChange={chooseDate} />
       <OutingEstimate week={week} date={date} onChooseDate={chooseDate} />
       <BeforeYouGoCard />

@@ -18,7 +18,7 @@ export function TodayScreen() {
   return (
     <TabScreen onRefresh={data.pull} refreshing={data.pulling}>
       <TodayTitle place={place} timeZone={data.timeZone} status={status} />
-      {places.length > 1 && <PlaceStrip places={places} mode={mode} chosenId={place.id} onChoose={choosePlace} />}
+      {places.length > 1 && <PlaceStrip places={places} mode={data.placesMode} chosenId={place.id} onChoose={choosePlace} />}
       {current && <LastUpdatedBanner status={status} />}
       {current ? <GaugeCard moment="now" {...current} /> : <MissingScore status={status} />}
       <DueReminders />

@@ -19,7 +19,8 @@ export function useTodayData() {
     return input && outlook && { input, outlook };
   }, [input]);
 
-  // The gauge is drawn first. The week and the cards below it, which cost far more, follow in the next frame.
+  // The gauge is drawn first. The place cards, the week and the details, which cost far more, follow in the next frame.
+  const placesMode = useDeferredValue(mode);
   const weekInput = useDeferredValue(input);
   const details = useDeferredValue(current, null);
 
@@ -34,6 +35,7 @@ export function useTodayData() {
     mode,
     place,
     places: usePlaces(),
+    placesMode,
     choosePlace,
     outings: usePlannedOutings(),
     timeZone: input?.weather.timeZone,

@@ -38,19 +38,21 @@ function offsetAt(timeZone: string, instant: number): number {
   return readOffset(floorTo(instant, CHANGE_STEP_MS));
 }
 
-/** A date whose UTC fields read as the place's clock does. */
-function wallClock(timeZone: string, at: Date): Date {
-  return new Date(at.getTime() + offsetAt(timeZone, at.getTime()));
+/** Milliseconds since 1970 began on the place's clock. */
+function wallTime(timeZone: string, at: Date): number {
+  return at.getTime() + offsetAt(timeZone, at.getTime());
 }
+
+const dateOfMidnight = memoise((midnight: number): CalendarDate => new Date(midnight).toISOString().slice(0, 10));
 
 /** The date that the place's clock shows at that instant. */
 export function placeDateAt(timeZone: string, at: Date): CalendarDate {
-  return wallClock(timeZone, at).toISOString().slice(0, 10);
+  return dateOfMidnight(floorTo(wallTime(timeZone, at), DAY_MS));
 }
 
 /** The hour, 0 to 23, that the place's clock shows at that instant. */
 export function placeHourAt(timeZone: string, at: Date): number {
-  return wallClock(timeZone, at).getUTCHours();
+  return new Date(wallTime(timeZone, at)).getUTCHours();
 }
 
 /** The instant at which the place's clock shows that date and hour. */

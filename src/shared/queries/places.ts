@@ -28,10 +28,12 @@ export function usePlace(id: string | undefined): Place {
 export function usePlannedOutings(): PlannedOuting[] {
   const places = usePlaces();
   const today = useToday();
-  return useRecords(outingsTable)
-    .flatMap((outing) => {
+  const outings = useRecords(outingsTable);
+  return useMemo(() => {
+    const planned = outings.flatMap((outing) => {
       const place = places.find(({ id }) => id === outing.placeId);
       return place && !isOutingOver(outing, today) ? { ...outing, place } : [];
-    })
-    .sort((a, b) => Date.parse(a.date) - Date.parse(b.date));
+    });
+    return planned.sort((a, b) => Date.parse(a.date) - Date.parse(b.date));
+  }, [outings, places, today]);
 }

@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { HOME_ID } from '@/shared/domain/place';
@@ -9,7 +10,7 @@ import { OutingsCard } from '@/shared/ui/OutingsCard';
 type Props = { hasSavedPlaces: boolean; placeId: string; outings: PlannedOuting[] };
 
 /** The way to places and outings. Someone with only a home sees one quiet button. */
-export function Elsewhere({ hasSavedPlaces, placeId, outings }: Props) {
+export const Elsewhere = memo(function Elsewhere({ hasSavedPlaces, placeId, outings }: Props) {
   const { t } = useTranslation();
   return (
     <>
@@ -21,4 +22,4 @@ export function Elsewhere({ hasSavedPlaces, placeId, outings }: Props) {
       )}
     </>
   );
-}
+});

@@ -1,4 +1,4 @@
-import { memo, useDeferredValue } from 'react';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Place } from '@/shared/domain/place';
@@ -49,15 +49,13 @@ const PlaceCard = memo(function PlaceCard({ place, mode, chosen, onChoose }: Car
   );
 });
 
-export function PlaceStrip({ places, mode, chosenId, onChoose }: Props) {
+export const PlaceStrip = memo(function PlaceStrip({ places, mode, chosenId, onChoose }: Props) {
   const { t } = useTranslation();
-  // The gauge answers a change of mode first, and up to eleven cards follow it.
-  const cardMode = useDeferredValue(mode);
   return (
     <Strip role="radiogroup" aria-label={t('places.title')}>
       {places.map((place) => (
-        <PlaceCard key={place.id} place={place} mode={cardMode} chosen={place.id === chosenId} onChoose={onChoose} />
+        <PlaceCard key={place.id} place={place} mode={mode} chosen={place.id === chosenId} onChoose={onChoose} />
       ))}
     </Strip>
   );
-}
+});

@@ -9,7 +9,7 @@ const RECENT_RAIN_MS = 72 * HOUR_MS;
 const SEASON_DAYS = { before: 14, after: 6 };
 
 /** `recentRainMm` fell in the 72 hours before `start`. */
-export type IndexedHour = WeatherHour & { start: number; date: CalendarDate; recentRainMm: number };
+export type IndexedHour = Omit<WeatherHour, 'time'> & { start: number; date: CalendarDate; recentRainMm: number };
 
 /** Sums of decimals drift: fifty times 0.1 mm has to reach the threshold of 5. */
 const withoutDrift = (sum: number) => Math.round(sum * 1e6) / 1e6;
@@ -18,11 +18,11 @@ function indexHours({ hourly, timeZone }: WeatherSnapshot): IndexedHour[] {
   const rows = hourly.map((row) => ({ row, start: Date.parse(row.time) })).sort((a, b) => a.start - b.start);
   let oldest = 0;
   let rainMm = 0;
-  return rows.map(({ row, start }) => {
+  return rows.map(({ row: { tempC, rhPct, windKmh, precipMm }, start }) => {
     for (let past = rows[oldest]; past && past.start < start - RECENT_RAIN_MS; past = rows[++oldest]) rainMm -= past.row.precipMm;
     const recentRainMm = withoutDrift(rainMm);
-    rainMm += row.precipMm;
-    return { ...row, start, date: placeDateAt(timeZone, new Date(start)), recentRainMm };
+    rainMm += precipMm;
+    return { tempC, rhPct, windKmh, precipMm, start, date: placeDateAt(timeZone, new Date(start)), recentRainMm };
   });
 }
 
