@@ -2,7 +2,6 @@ import { useBackground } from '@/shared/state/background';
 
 import { DistrictJob } from './DistrictJob';
 import { OutboxJob } from './OutboxJob';
-import { PlaceDistrictsJob } from './PlaceDistrictsJob';
 import { ReminderJob } from './ReminderJob';
 
 /** The work that runs beside every screen. */
@@ -14,7 +13,6 @@ export function Jobs() {
     <>
       <DistrictJob />
       <OutboxJob />
-      <PlaceDistrictsJob />
       <ReminderJob />
     </>
   );
