@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { weekdayOf, type CalendarDate } from '@/shared/domain/calendar';
 import { useFormat } from '@/shared/i18n/useFormat';
@@ -12,20 +13,18 @@ import { Touchable } from './Touchable';
 
 type Props = { dates: CalendarDate[]; value: CalendarDate; onChange(date: CalendarDate): void };
 
-const tile = { flexGrow: 1, minWidth: TOUCH_TARGET, alignItems: 'center', padding: space.xs, borderRadius: radius.md } as const;
-
-/** Seven thumb-sized tiles need nearly all of a 320 px phone. */
-const intoMargins = { marginHorizontal: -space.md };
+const tile = { flexGrow: 1, alignItems: 'center', padding: space.xs, borderRadius: radius.md } as const;
 
 /** One of the forecast's days, with the chosen one spelled out beneath. */
 export function WeekdayChoice({ dates, value, onChange }: Props) {
   const { t } = useTranslation();
   const format = useFormat();
   const { colors } = useTheme();
+  const minWidth = Math.max(TOUCH_TARGET, Math.floor((useSafeAreaFrame().width - 2 * space.lg) / dates.length));
 
   return (
     <Stack gap="sm">
-      <Strip role="radiogroup" aria-label={t('today.week.chooseDay')} gap="none" style={intoMargins}>
+      <Strip role="radiogroup" aria-label={t('today.week.chooseDay')} gap="none">
         {dates.map((date) => {
           const chosen = date === value;
           return (
@@ -35,7 +34,7 @@ export function WeekdayChoice({ dates, value, onChange }: Props) {
               aria-label={format.date(date, 'long')}
               aria-checked={chosen}
               onPress={() => onChange(date)}
-              style={[tile, chosen && { backgroundColor: colors.accent }]}
+              style={[tile, { minWidth }, chosen && { backgroundColor: colors.accent }]}
             >
               <Text variant="caption" color={chosen ? colors.onAccent : colors.muted}>
                 {format.weekday(weekdayOf(date), 'short')}
