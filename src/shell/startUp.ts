@@ -8,13 +8,17 @@ import { openQueryClient } from '@/shared/queries/queryClient';
 import { recordsQuery } from '@/shared/queries/records';
 import type { Services } from '@/shared/services/services';
 import { resumeBackground } from '@/shared/state/background';
-import { loadSavedStores } from '@/shared/state/savedStore';
+import { useDraft } from '@/shared/state/draft';
+import { useModeration } from '@/shared/state/moderation';
+import { useReminderPrompt } from '@/shared/state/reminderPrompt';
 import { updateSettings, useSettings } from '@/shared/state/settings';
 import { hideToast } from '@/shared/state/toast';
 import { openDatabase, type Database } from '@/shared/storage/database';
 import { TABLES } from '@/shared/storage/schema';
 
 import { loadFonts } from './fonts';
+
+const SAVED_STORES = [useSettings, useModeration, useDraft, useReminderPrompt];
 
 export type StartedApp = {
   database: Database;
@@ -48,7 +52,7 @@ async function loadSettings({ system }: Services, locales: LocaleFiles) {
   const localeInUse = () => (useSettings.getState().localeChosen ? useSettings.getState().locale : matchLocale(languageTags));
 
   // The screen that reports a failed read needs words too.
-  await loadSavedStores().finally(() => startI18n(locales, languageTagOf(localeInUse(), regionCode)));
+  await Promise.all(SAVED_STORES.map((store) => store.load())).finally(() => startI18n(locales, languageTagOf(localeInUse(), regionCode)));
 
   const saved = useSettings.getState();
   const locale = localeInUse();

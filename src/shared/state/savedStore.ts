@@ -6,8 +6,6 @@ import { createJSONStorage, persist, type StateStorage } from 'zustand/middlewar
 
 import { showToast } from './toast';
 
-const stores = new Map<string, { load(): Promise<void> }>();
-
 const storage: StateStorage<Promise<void>> = {
   getItem: (key) => AsyncStorage.getItem(key),
   setItem: (key, value) => AsyncStorage.setItem(key, value).catch(() => showToast({ message: t('common.error.save') })),
@@ -15,7 +13,7 @@ const storage: StateStorage<Promise<void>> = {
 };
 
 /**
- * A zustand store kept in AsyncStorage. Its `setState` resolves once the change is written.
+ * A zustand store kept in AsyncStorage, and read only if the shell's `SAVED_STORES` lists it. Its `setState` resolves once saved.
  * Give every field of the schema a `.catch(default)`, so that one unreadable value costs only itself.
  */
 export function createSavedStore<State extends object>(name: string, schema: z.ZodType<State>) {
@@ -25,13 +23,15 @@ export function createSavedStore<State extends object>(name: string, schema: z.Z
   const store = create<State>()(
     persist(defaults, {
       name,
+      skipHydration: true,
       storage: createJSONStorage<State, Promise<void>>(() => storage),
       merge: (saved) => schema.catch(defaults).parse(saved),
       onRehydrateStorage: () => (_state, error) => (loadError = error),
     }),
   );
 
-  stores.set(name, {
+  return Object.assign(store, {
+    /** Sets the store to what AsyncStorage holds, which after a wipe is its defaults. */
     async load() {
       await store.persist.rehydrate();
       // Garbled text is lost for good and gives way to the defaults. A failed read may pass, so nothing is written over it.
@@ -39,10 +39,4 @@ export function createSavedStore<State extends object>(name: string, schema: z.Z
       else if (loadError) throw loadError;
     },
   });
-  return store;
-}
-
-/** Sets every saved store to what AsyncStorage holds, which after a wipe is its defaults. */
-export async function loadSavedStores(): Promise<void> {
-  await Promise.all([...stores.values()].map((store) => store.load()));
 }
