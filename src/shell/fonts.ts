@@ -1,6 +1,4 @@
-// By weight: a font package's root would bundle all of its files, 11 MB of them.
-import { NotoSans_400Regular } from '@expo-google-fonts/noto-sans/400Regular';
-import { NotoSans_600SemiBold } from '@expo-google-fonts/noto-sans/600SemiBold';
+// By weight: a font package's root would bundle all of its files.
 import { SpaceGrotesk_700Bold } from '@expo-google-fonts/space-grotesk/700Bold';
 import { loadAsync } from 'expo-font';
 
@@ -10,7 +8,9 @@ import { fonts } from '@/shared/theme/tokens';
 export function loadFonts(): Promise<void> {
   return loadAsync({
     [fonts.heading]: SpaceGrotesk_700Bold,
-    [fonts.text]: NotoSans_400Regular,
-    [fonts.strong]: NotoSans_600SemiBold,
+    [fonts.text]: require('@assets/fonts/NotoSans_400Regular.ttf'),
+    [fonts.strong]: require('@assets/fonts/NotoSans_600SemiBold.ttf'),
+    // Left to itself, each icon of the first screen would be drawn blank, and again once it had loaded this.
+    Ionicons: require('@react-native-vector-icons/ionicons/fonts/Ionicons.ttf'),
   }).catch(console.warn);
 }

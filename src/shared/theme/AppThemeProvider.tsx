@@ -2,7 +2,8 @@ import { DefaultTheme, LocaleProvider, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useMemo, type PropsWithChildren } from 'react';
 import { useColorScheme } from 'react-native';
-import { MD3DarkTheme, MD3LightTheme, PaperProvider } from 'react-native-paper';
+// Paper's Babel plugin can't place MD3LightTheme or MD3DarkTheme, so importing either would bundle every component.
+import { DefaultTheme as PaperDefaultTheme, PaperProvider } from 'react-native-paper';
 
 import { useSettings } from '@/shared/state/settings';
 
@@ -11,9 +12,10 @@ import { ThemeContext } from './useTheme';
 
 function paperThemeOf({ dark, colors }: Theme) {
   // Paper sets its own animation scale, to zero when the phone asks for reduced motion.
-  const { animation, ...base } = dark ? MD3DarkTheme : MD3LightTheme;
+  const { animation, ...base } = PaperDefaultTheme;
   return {
     ...base,
+    dark,
     colors: {
       ...base.colors,
       primary: colors.accent,
@@ -22,6 +24,7 @@ function paperThemeOf({ dark, colors }: Theme) {
       surface: colors.card,
       onSurface: colors.text,
       onSurfaceVariant: colors.muted,
+      onSurfaceDisabled: colors.outline,
       outline: colors.outline,
       outlineVariant: colors.border,
       error: colors.tone.very_high.ink,
