@@ -1,9 +1,12 @@
+import { gunzipSync } from 'node:zlib';
+
 import type { FastifyReply, FastifyRequest } from 'fastify';
 
-/** Labels the reply as JSON, gzipped if the client takes that, and says which form to send. */
-export function negotiateGzip(request: FastifyRequest, reply: FastifyReply): boolean {
-  const accepted = /\bgzip\b(?!\s*;\s*q=0(\.0*)?\s*(,|$))/i.test(request.headers['accept-encoding'] ?? '');
+const ACCEPTS_GZIP = /\bgzip\b(?!\s*;\s*q=0(\.0*)?\s*(,|$))/i;
+
+/** Sends JSON that is kept gzipped, and unpacks it for the rare client that can't. */
+export function sendGzippedJson(request: FastifyRequest, reply: FastifyReply, gzipped: Buffer): FastifyReply {
   reply.type('application/json; charset=utf-8').header('vary', 'accept-encoding');
-  if (accepted) reply.header('content-encoding', 'gzip');
-  return accepted;
+  if (!ACCEPTS_GZIP.test(request.headers['accept-encoding'] ?? '')) return reply.send(gunzipSync(gzipped));
+  return reply.header('content-encoding', 'gzip').send(gzipped);
 }

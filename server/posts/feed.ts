@@ -1,24 +1,52 @@
+import { gzipSync } from 'node:zlib';
+
 import { CompiledQuery } from 'kysely';
 
 import { cursorAfter, type FeedQuery } from './inputs';
 import { expiryLine, POST_JSON } from './rows';
-import type { Database } from '../database/tables';
+import { BoundedMap } from '../boundedMap';
+import type { ServerParts } from '../parts';
 
 /** Towns of one name that lie further apart than this have separate feeds. */
 const DISTRICT_REACH_CELLS = 10;
 const FROM_THE_TOP = { createdAt: 'infinity', id: '00000000-0000-0000-0000-000000000000' };
+const PAGES_KEPT = 500;
+/** SQL for what tells one state of a shown post from any other: only its report count ever changes. */
+const POST_VERSION = 'concat(photo_id, report_count)';
 
-/** The function is in migrations/003-feed.ts. */
-const NEWEST_POSTS = `select ${POST_JSON}::text as json from newest_posts($1, $2, $3, $4, $5, $6, $7, $8, $9)`;
+type Parts = Pick<ServerParts, 'db' | 'now'>;
 
-/** Gives the contract's `FeedPage` as JSON text. */
-export async function readFeed(db: Database, { district, cell, mode, cursor, limit }: FeedQuery, at: Date): Promise<string> {
-  const before = cursor ?? FROM_THE_TOP;
-  const values = [mode, district, cell.row, cell.column, DISTRICT_REACH_CELLS, expiryLine(at), before.createdAt, before.id, limit + 1];
-  const { rows } = await db.executeQuery<{ json: string }>(CompiledQuery.raw(NEWEST_POSTS, values));
+/** Selects from a page's posts and the one after them. `newest_posts` is in migrations/003-feed.ts. */
+export async function selectFromFeed<Row>({ db, now }: Parts, columns: string, query: FeedQuery): Promise<Row[]> {
+  const { district, cell, mode, cursor = FROM_THE_TOP, limit } = query;
+  const values = [mode, district, cell.row, cell.column, DISTRICT_REACH_CELLS, expiryLine(now()), cursor.createdAt, cursor.id, limit + 1];
+  const statement = CompiledQuery.raw(`select ${columns} from newest_posts($1, $2, $3, $4, $5, $6, $7, $8, $9)`, values);
+  return (await db.executeQuery<Row>(statement)).rows;
+}
 
-  const posts = rows.slice(0, limit).map((row) => row.json);
-  const last = posts.at(-1);
-  const nextCursor = last && rows.length > limit ? cursorAfter(JSON.parse(last)) : null;
-  return `{"posts":[${posts.join()}],"nextCursor":${JSON.stringify(nextCursor)}}`;
+/**
+ * Gives the contract's `FeedPage` as gzipped JSON. Every read asks the database which posts the page holds, so none is ever stale.
+ * Writing and packing them, which costs more, is done again only when they have changed.
+ */
+export function createFeedReader(parts: Parts): (query: FeedQuery) => Promise<Buffer> {
+  const pagesByVersions = new BoundedMap<Buffer>(PAGES_KEPT);
+
+  async function writePage(query: FeedQuery): Promise<Buffer> {
+    const rows = await selectFromFeed<{ version: string; json: string }>(
+      parts,
+      `${POST_VERSION} as version, ${POST_JSON}::text as json`,
+      query,
+    );
+    const posts = rows.slice(0, query.limit).map((row) => row.json);
+    const last = posts.at(-1);
+    const nextCursor = last && rows.length > query.limit ? cursorAfter(JSON.parse(last)) : null;
+    const page = gzipSync(`{"posts":[${posts.join()}],"nextCursor":${JSON.stringify(nextCursor)}}`);
+    pagesByVersions.set(`${query.limit} of ${rows.map((row) => row.version).join()}`, page);
+    return page;
+  }
+
+  return async (query) => {
+    const [current] = await selectFromFeed<{ versions: string | null }>(parts, `string_agg(${POST_VERSION}, ',') as versions`, query);
+    return pagesByVersions.get(`${query.limit} of ${current?.versions ?? ''}`) ?? writePage(query);
+  };
 }

@@ -1,20 +1,20 @@
-import { constants, gzipSync } from 'node:zlib';
-
 import type { FastifyInstance } from 'fastify';
 
-import { negotiateGzip } from '../http/gzip';
+import { sendGzippedJson } from '../http/gzip';
 import { parseInput, Refusal } from '../http/refusal';
 import type { ServerParts } from '../parts';
-import { readFeed } from './feed';
+import { createFeedReader } from './feed';
 import { feedQuerySchema, postParamsSchema } from './inputs';
 import { expiryLine } from './rows';
 import { PHOTO_SIZES } from '../photos/photoFolder';
 
 export async function postReadRoutes(server: FastifyInstance, { db, photos, now }: ServerParts): Promise<void> {
+  const readFeed = createFeedReader({ db, now });
+
   server.get('/v1/posts', async (request, reply) => {
-    const page = await readFeed(db, parseInput(feedQuerySchema, request.query), now());
+    const page = await readFeed(parseInput(feedQuerySchema, request.query));
     reply.header('cache-control', 'no-store');
-    return negotiateGzip(request, reply) ? gzipSync(page, { level: constants.Z_BEST_SPEED }) : page;
+    return sendGzippedJson(request, reply, page);
   });
 
   for (const size of PHOTO_SIZES) {

@@ -8,11 +8,12 @@ export const FRESH_MS = HOUR_MS;
 export const MOST_CALLS_IN_FLIGHT = 4;
 
 export type CellKey = { upstream: string; cell: string };
+export type Cell = Pick<Tables['weather_cells'], 'snapshot' | 'refresh_at'> | undefined;
 
 /** `busy`: another call must end first. `settled`: another instance has just asked for this cell. */
 type Claim = { failures: number } | 'busy' | 'settled';
 
-export function readCell(db: Database, key: CellKey) {
+export function readCell(db: Database, key: CellKey): Promise<Cell> {
   return db
     .selectFrom('weather_cells')
     .select(['snapshot', 'refresh_at'])
@@ -21,7 +22,7 @@ export function readCell(db: Database, key: CellKey) {
 }
 
 /** Whether the upstream is left alone for now. A wait far longer than we ever set was written by a wrong clock. */
-export function isSettled(cell: { refresh_at: Date } | undefined, at: Date): boolean {
+export function isSettled(cell: Cell, at: Date): boolean {
   return cell !== undefined && cell.refresh_at > at && cell.refresh_at < addMs(at, 2 * FRESH_MS);
 }
 

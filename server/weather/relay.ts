@@ -6,13 +6,25 @@ import pLimit from 'p-limit';
 
 import type { Point } from '@stillgrass/contract/point';
 
+import { BoundedMap } from '../boundedMap';
 import type { ServerParts } from '../parts';
 import { addMs, SECOND_MS } from '../time';
 import { backoffMs, createOutagePause } from './backoff';
-import { claimCell, FRESH_MS, isSettled, MOST_CALLS_IN_FLIGHT, readCell, settleCell, type CallOutcome, type CellKey } from './cache';
+import {
+  claimCell,
+  FRESH_MS,
+  isSettled,
+  MOST_CALLS_IN_FLIGHT,
+  readCell,
+  settleCell,
+  type CallOutcome,
+  type Cell,
+  type CellKey,
+} from './cache';
 import { toSnapshot } from './toSnapshot';
 import { UpstreamError } from './upstream';
 
+const CELLS_KEPT = 2000;
 const CLAIM_POLL_MS = 100;
 const CLAIM_MARGIN_MS = 2 * SECOND_MS;
 
@@ -24,6 +36,7 @@ export function createRelay({ db, upstream, now, settings }: ServerParts, log: F
   const pause = createOutagePause(now);
   const inTurn = pLimit(MOST_CALLS_IN_FLIGHT);
   const refreshes = new Map<string, Promise<void>>();
+  const recentCells = new BoundedMap<Cell>(CELLS_KEPT);
 
   async function callUpstream(point: Point, earlierFailures: number): Promise<CallOutcome> {
     try {
@@ -55,11 +68,17 @@ export function createRelay({ db, upstream, now, settings }: ServerParts, log: F
     return shared;
   }
 
+  async function readThrough(key: CellKey, point: Point): Promise<Cell> {
+    const stored = await readCell(db, key);
+    if (isSettled(stored, now())) return stored;
+    await joinRefresh(key, point);
+    return readCell(db, key);
+  }
+
   return async (point) => {
     const key = { upstream: upstream.id, cell: `${point.lat},${point.lon}` };
-    const cached = await readCell(db, key);
-    if (isSettled(cached, now())) return cached?.snapshot ?? null;
-    await joinRefresh(key, point);
-    return (await readCell(db, key))?.snapshot ?? null;
+    // No instance changes a settled row, so the copy in memory is as good as the row.
+    if (!isSettled(recentCells.get(key.cell), now())) recentCells.set(key.cell, await readThrough(key, point));
+    return recentCells.get(key.cell)?.snapshot ?? null;
   };
 }

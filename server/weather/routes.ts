@@ -1,12 +1,10 @@
-import { gunzipSync } from 'node:zlib';
-
 import type { FastifyInstance } from 'fastify';
 import { z } from 'zod';
 
 import { latitudeSchema, longitudeSchema } from '@stillgrass/contract/point';
 import { weatherPointOf } from '@stillgrass/contract/weather';
 
-import { negotiateGzip } from '../http/gzip';
+import { sendGzippedJson } from '../http/gzip';
 import { parseInput } from '../http/refusal';
 import type { ServerParts } from '../parts';
 import { createRelay } from './relay';
@@ -24,6 +22,6 @@ export async function weatherRoutes(server: FastifyInstance, parts: ServerParts)
   server.get('/v1/weather', async (request, reply) => {
     const snapshot = await relay(weatherPointOf(parseInput(querySchema, request.query)));
     if (!snapshot) return reply.code(502).send({ code: 'weather_unavailable', message: 'The forecast service gave no usable answer' });
-    return negotiateGzip(request, reply) ? snapshot : gunzipSync(snapshot);
+    return sendGzippedJson(request, reply, snapshot);
   });
 }

@@ -9,7 +9,7 @@ import type { PhotoFiles } from '@stillgrass/server/photos/photoFolder';
 import { reencodePhoto } from '@stillgrass/server/photos/reencode';
 import { authorIdOf, hashAsUuid } from '@stillgrass/server/posts/author';
 import { deletePosts } from '@stillgrass/server/posts/deletePosts';
-import { readFeed } from '@stillgrass/server/posts/feed';
+import { selectFromFeed } from '@stillgrass/server/posts/feed';
 import { feedQuerySchema, type FeedQuery } from '@stillgrass/server/posts/inputs';
 import { addMs, HOUR_MS } from '@stillgrass/server/time';
 
@@ -58,8 +58,8 @@ export function addSamplePosts(server: FastifyInstance, parts: ServerParts): voi
 }
 
 async function fillFeed({ db, photos, now }: ServerParts, { district, cell, mode }: FeedQuery, feedName: string): Promise<void> {
-  const page = await readFeed(db, { district, cell, mode, limit: FEED_PAGE_MAX }, now());
-  const showsNeighboursSamples = AUTHORS.some((author) => page.includes(author));
+  const shown = await selectFromFeed<{ author_id: string }>({ db, now }, 'author_id', { district, cell, mode, limit: FEED_PAGE_MAX });
+  const showsNeighboursSamples = shown.some((post) => AUTHORS.includes(post.author_id));
   if (showsNeighboursSamples) return;
 
   const rows = SAMPLES.filter((sample) => sample.mode === mode).map(async ({ scene, author, hoursAgo, caption, spot }) => ({

@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { feedPageSchema } from '@stillgrass/contract/posts';
 import { DAY_MS } from '@stillgrass/server/time';
 
@@ -51,6 +53,24 @@ test('paging gives every post once, though many share an instant and new ones ar
 
   expect(pages).toHaveLength(4);
   expect(pages.flatMap((page) => page.posts.map((post) => post.id)).sort()).toEqual(sent.map(({ body }) => body.id).sort());
+});
+
+test('a page that was read before shows at once what another instance changed', async () => {
+  const [reader, writer] = await times(2, () => site.start());
+  const [id, device] = [randomUUID(), randomUUID()];
+  const read = async () => (await reader.feed()).body.posts;
+
+  await writer.post({ id, caption: 'First' }, device);
+  expect(await read()).toMatchObject([{ caption: 'First', reportCount: 0 }]);
+  await writer.report(id);
+  expect(await read()).toMatchObject([{ reportCount: 1 }]);
+  await writer.call('DELETE', '/v1/posts', { device });
+  expect(await read()).toEqual([]);
+  await writer.post({ id, caption: 'Same id' }, device);
+  expect(await read()).toMatchObject([{ caption: 'Same id', reportCount: 0 }]);
+
+  await writer.post();
+  expect([await reader.captions({ limit: 1 }), await reader.captions({ limit: 2 })].map(({ length }) => length)).toEqual([1, 2]);
 });
 
 test('the feed gives a post exactly as its upload did', async () => {
