@@ -1,4 +1,4 @@
-import { useCallback, useMemo } from 'react';
+import { useCallback, useDeferredValue, useMemo } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 
 import { bannersOf } from '@/shared/domain/reminders/banners';
@@ -25,8 +25,9 @@ function usePlan(now: Date): ReminderPlan {
   const afterRainEnabled = useSettings((settings) => settings.afterRainEnabled);
   const larvaEnabled = useSettings((settings) => settings.larvaEnabled);
   const weather = useWeather(useHome()).data;
-  const pins = useRecords(pinsTable);
-  const bites = useRecords(bitesTable);
+  // Deferred, so that a save among thousands of records is painted before they are planned again.
+  const pins = useDeferredValue(useRecords(pinsTable));
+  const bites = useDeferredValue(useRecords(bitesTable));
   const outings = useRecords(outingsTable);
 
   return useMemo(

@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/shared/ui/Button';
@@ -6,7 +7,7 @@ import { Row } from '@/shared/ui/Stack';
 
 const share = { flexGrow: 1 };
 
-export function BiteButtons() {
+export const BiteButtons = memo(function BiteButtons() {
   const { t } = useTranslation();
 
   return (
@@ -15,4 +16,4 @@ export function BiteButtons() {
       <Button variant="secondary" icon="journal-outline" label={t('bites.title')} style={share} onPress={() => router.push('/bites')} />
     </Row>
   );
-}
+});
