@@ -1,5 +1,6 @@
-import type { TextStyle } from 'react-native';
+import { StyleSheet, type TextStyle } from 'react-native';
 
+import { memoise } from '@/shared/domain/memoise';
 import { directionOf, LANGUAGES, type Script } from '@/shared/i18n/languages';
 import type { Direction } from '@/shared/services/system';
 import type { Locale } from '@stillgrass/contract/locales';
@@ -44,8 +45,8 @@ export function createTheme(dark: boolean, locale: Locale, textSize: TextSize): 
     // Tab labels keep their size, as the system's own do: five of them share one line.
     const fontSize = variant === 'tab' ? size : size + (textScale - 1) * Math.min(size, typeScale.body.size);
     const lineHeight = Math.round((line * leading * fontSize) / size);
-    return { ...faces[font], fontSize, lineHeight, color: colors.text, writingDirection: direction };
+    return StyleSheet.create({ text: { ...faces[font], fontSize, lineHeight, color: colors.text, writingDirection: direction } }).text;
   }
 
-  return { dark, colors, direction, textScale, textStyle };
+  return { dark, colors, direction, textScale, textStyle: memoise(textStyle) };
 }

@@ -1,4 +1,4 @@
-import { ActivityIndicator, type AccessibilityProps, type StyleProp, type ViewStyle } from 'react-native';
+import { ActivityIndicator, StyleSheet, type AccessibilityProps, type StyleProp, type ViewStyle } from 'react-native';
 
 import { radius, space, tint, type Palette } from '@/shared/theme/tokens';
 import { useTheme } from '@/shared/theme/useTheme';
@@ -26,15 +26,17 @@ const LOOKS: Record<ButtonVariant, (colors: Palette) => { ground?: string; ink: 
   danger: ({ tone }) => ({ ground: tint(tone.very_high.fill), ink: tone.very_high.ink }),
 };
 
-const shape = {
-  flexDirection: 'row',
-  alignItems: 'center',
-  gap: space.sm,
-  maxWidth: '100%',
-  paddingHorizontal: space.lg,
-  paddingVertical: space.md,
-  borderRadius: radius.md,
-} as const;
+const { shape } = StyleSheet.create({
+  shape: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    maxWidth: '100%',
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+    borderRadius: radius.md,
+  },
+} as const);
 
 /** Paper's own Button cuts its label to one line and does not mirror its icon. This one wraps and mirrors. */
 export function Button({ label, variant = 'primary', icon, busy, disabled, style, ...rest }: Props) {

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import type { ViewProps } from 'react-native';
+import { StyleSheet, type ViewProps } from 'react-native';
 
-import { radius, space } from '@/shared/theme/tokens';
+import { memoise } from '@/shared/domain/memoise';
+import { radius, space, type Palette } from '@/shared/theme/tokens';
 import { useTheme } from '@/shared/theme/useTheme';
 
 import { Row, Stack } from './Stack';
@@ -16,21 +17,27 @@ type Props = ViewProps & {
   aside?: ReactNode;
 };
 
+const stylesOf = memoise((colors: Palette) =>
+  StyleSheet.create({
+    surface: {
+      padding: space.lg,
+      borderRadius: radius.lg,
+      borderWidth: 1,
+      borderColor: colors.border,
+      backgroundColor: colors.card,
+      boxShadow: `0 1px 3px ${colors.shadow}`,
+    },
+    heading: { rowGap: 0 },
+  }),
+);
+
 export function Card({ title, caption, aside, style, children, ...rest }: Props) {
-  const { colors } = useTheme();
-  const surface = {
-    padding: space.lg,
-    borderRadius: radius.lg,
-    borderWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.card,
-    boxShadow: `0 1px 3px ${colors.shadow}`,
-  };
+  const styles = stylesOf(useTheme().colors);
 
   return (
-    <Stack style={[surface, style]} {...rest}>
+    <Stack style={[styles.surface, style]} {...rest}>
       {(title ?? caption) !== undefined && (
-        <Row wrap justify="space-between" style={{ rowGap: 0 }}>
+        <Row wrap justify="space-between" style={styles.heading}>
           <Text role="heading" aria-level={2} variant={title ? 'subheading' : 'caption'} muted={!title}>
             {title ?? caption}
           </Text>

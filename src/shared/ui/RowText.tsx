@@ -1,3 +1,5 @@
+import { StyleSheet } from 'react-native';
+
 import { radius, space, tint } from '@/shared/theme/tokens';
 import { useLargeText, useTheme } from '@/shared/theme/useTheme';
 
@@ -8,15 +10,17 @@ import { Text } from './Text';
 export type RowTextProps = { label: string; help?: string; icon?: IconName };
 
 /** The shape that every tappable row shares. Its highlight reaches a little past the text on both sides. */
-export const rowShape = {
-  flexDirection: 'row',
-  alignItems: 'center',
-  gap: space.md,
-  marginHorizontal: -space.sm,
-  paddingHorizontal: space.sm,
-  paddingVertical: space.xs,
-  borderRadius: radius.md,
-} as const;
+export const { rowShape } = StyleSheet.create({
+  rowShape: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    marginHorizontal: -space.sm,
+    paddingHorizontal: space.sm,
+    paddingVertical: space.xs,
+    borderRadius: radius.md,
+  },
+} as const);
 
 function RowIcon({ name }: { name: IconName }) {
   const { fill, ink } = useTheme().colors.tone.low;

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { radius, space } from '@/shared/theme/tokens';
 import { useTheme } from '@/shared/theme/useTheme';
@@ -11,15 +12,17 @@ import { Touchable } from './Touchable';
 type Props<Value> = ChoiceProps<Value> & { drawGlyph?(value: Value, color: string): ReactNode };
 
 const INSET = 2;
-const segment = {
-  flexGrow: 1,
-  maxWidth: '100%',
-  flexDirection: 'row',
-  alignItems: 'center',
-  gap: space.xs,
-  paddingHorizontal: space.sm,
-  borderRadius: radius.md - INSET,
-} as const;
+const { segment } = StyleSheet.create({
+  segment: {
+    flexGrow: 1,
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    paddingHorizontal: space.sm,
+    borderRadius: radius.md - INSET,
+  },
+} as const);
 
 /** Two to four short choices in one control. Paper's SegmentedButtons neither mirrors nor wraps. */
 export function Segmented<Value extends string | number>({ label, options, value, onChange, drawGlyph }: Props<Value>) {

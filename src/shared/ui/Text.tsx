@@ -1,9 +1,13 @@
-import { Text as NativeText, type TextProps } from 'react-native';
+import { StyleSheet, Text as NativeText, type TextProps } from 'react-native';
 
+import { memoise } from '@/shared/domain/memoise';
 import { textSizes, type TextVariant } from '@/shared/theme/tokens';
 import { useTheme } from '@/shared/theme/useTheme';
 
 type Props = TextProps & { variant?: TextVariant; muted?: boolean; color?: string; center?: boolean };
+
+const styles = StyleSheet.create({ fitted: { flexShrink: 1, maxWidth: '100%' }, centred: { textAlign: 'center' } });
+const inkStyle = memoise((color: string) => StyleSheet.create({ ink: { color } }).ink);
 
 export function Text({ variant = 'body', muted, color, center, style, ...rest }: Props) {
   const { colors, textStyle, textScale } = useTheme();
@@ -12,12 +16,7 @@ export function Text({ variant = 'body', muted, color, center, style, ...rest }:
     <NativeText
       // The phone's text size multiplies ours, up to the largest size that the layouts are made for.
       maxFontSizeMultiplier={textSizes.largest / textScale}
-      style={[
-        textStyle(variant),
-        { flexShrink: 1, maxWidth: '100%', color: color ?? (muted ? colors.muted : colors.text) },
-        center && { textAlign: 'center' },
-        style,
-      ]}
+      style={[textStyle(variant), styles.fitted, inkStyle(color ?? (muted ? colors.muted : colors.text)), center && styles.centred, style]}
       {...rest}
     />
   );

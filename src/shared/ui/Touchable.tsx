@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import type { AccessibilityProps, StyleProp, ViewProps, ViewStyle } from 'react-native';
+import { StyleSheet, type AccessibilityProps, type StyleProp, type ViewProps, type ViewStyle } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 
 import { tint, TOUCH_TARGET } from '@/shared/theme/tokens';
@@ -7,6 +7,8 @@ import { useTheme } from '@/shared/theme/useTheme';
 
 type Props = AccessibilityProps &
   Pick<ViewProps, 'onLayout'> & { onPress(): void; disabled?: boolean; style?: StyleProp<ViewStyle>; children: ReactNode };
+
+const styles = StyleSheet.create({ target: { minHeight: TOUCH_TARGET, justifyContent: 'center' } });
 
 /** Whatever can be tapped: large enough for a thumb, and it shows the press. A button unless given another role. */
 export function Touchable({ role = 'button', onPress, style, children, ...rest }: Props) {
@@ -19,7 +21,7 @@ export function Touchable({ role = 'button', onPress, style, children, ...rest }
       rippleColor={pressed}
       underlayColor={pressed}
       onPress={() => onPress()}
-      style={[{ minHeight: TOUCH_TARGET, justifyContent: 'center' }, style]}
+      style={[styles.target, style]}
       {...rest}
     >
       <>{children}</>
