@@ -1,60 +1,29 @@
-import { Tabs, type BottomTabBarProps } from 'expo-router/js-tabs';
-import { useTranslation } from 'react-i18next';
+import { useIsFocused } from 'expo-router';
+import { Tabs } from 'expo-router/js-tabs';
+import { useState, type PropsWithChildren } from 'react';
 
-import { radius, space, tint } from '@/shared/theme/tokens';
-import { useTheme } from '@/shared/theme/useTheme';
-import { Icon } from '@/shared/ui/Icon';
-import { Row, Stack } from '@/shared/ui/Stack';
-import { Text } from '@/shared/ui/Text';
-import { Touchable } from '@/shared/ui/Touchable';
+import { TabModeContext, useMode } from '@/shared/state/settings';
 
-const TABS = [
-  { route: 'index', label: 'today', icon: 'speedometer' },
-  { route: 'map', label: 'map', icon: 'map' },
-  { route: 'checklist', label: 'checklist', icon: 'checkbox' },
-  { route: 'community', label: 'community', icon: 'people' },
-  { route: 'guide', label: 'guide', icon: 'book' },
-] as const;
+import { TabBar } from './TabBar';
+import { TabHeader } from './TabHeader';
 
 export function TabNavigator() {
-  return <Tabs tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false, freezeOnBlur: true }} />;
+  return (
+    <>
+      <TabHeader />
+      <Tabs
+        tabBar={(props) => <TabBar {...props} />}
+        screenLayout={({ children }) => <TabMode>{children}</TabMode>}
+        screenOptions={{ headerShown: false }}
+      />
+    </>
+  );
 }
 
-/** Tabs share the width by the length of their words, so that a long one in any language fits a narrow phone. */
-function TabBar({ state, navigation, insets }: BottomTabBarProps) {
-  const { t } = useTranslation();
-  const { colors } = useTheme();
-  const bar = { paddingBottom: insets.bottom, borderTopWidth: 1, borderTopColor: colors.border, backgroundColor: colors.card };
-
-  return (
-    <Row role="tablist" gap="none" align="stretch" style={bar}>
-      {TABS.map(({ route, label, icon }) => {
-        const selected = state.routes[state.index]?.name === route;
-        const ink = selected ? colors.tone.low.ink : colors.muted;
-        return (
-          <Touchable
-            key={route}
-            role="tab"
-            aria-selected={selected}
-            onPress={() => navigation.navigate(route)}
-            style={{ flexGrow: 1, alignItems: 'center', gap: 2, paddingVertical: space.sm }}
-          >
-            <Stack
-              style={{
-                paddingHorizontal: space.md,
-                paddingVertical: 2,
-                borderRadius: radius.md,
-                backgroundColor: selected ? tint(colors.accent) : colors.card,
-              }}
-            >
-              <Icon name={selected ? icon : `${icon}-outline`} size={22} color={ink} />
-            </Stack>
-            <Text variant="tab" color={ink} allowFontScaling={false}>
-              {t(`common.tabs.${label}`)}
-            </Text>
-          </Touchable>
-        );
-      })}
-    </Row>
-  );
+/** A mode switch changes nearly all of a tab, so only the one in view follows it. The others catch up as they are shown. */
+function TabMode({ children }: PropsWithChildren) {
+  const mode = useMode();
+  const [shown, setShown] = useState(mode);
+  if (useIsFocused() && shown !== mode) setShown(mode);
+  return <TabModeContext value={shown}>{children}</TabModeContext>;
 }

@@ -1,3 +1,4 @@
+import { createContext, use } from 'react';
 import { z } from 'zod';
 
 import { HABITATS } from '@/shared/domain/place';
@@ -43,6 +44,10 @@ export async function updateSettings(patch: Partial<Settings>): Promise<void> {
   await useSettings.setState(patch);
 }
 
+/** The mode that a tab shows, which lags behind the setting while the tab is out of view. */
+export const TabModeContext = createContext<Mode | null>(null);
+
 export function useMode(): Mode {
-  return useSettings((settings) => settings.mode);
+  const tabMode = use(TabModeContext);
+  return useSettings((settings) => tabMode ?? settings.mode);
 }
