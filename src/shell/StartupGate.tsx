@@ -2,10 +2,10 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { hide as hideSplash } from 'expo-splash-screen';
 import { useEffect, useMemo, useState, type PropsWithChildren } from 'react';
 
-import type { LocaleFiles } from '@/shared/i18n/startI18n';
 import { useServices } from '@/shared/services/services';
 import { LocalDataContext } from '@/shared/storage/localData';
 
+import type { BundledFiles } from './bundledFiles';
 import { startUp, type StartedApp } from './startUp';
 import { Trouble } from './Trouble';
 
@@ -13,7 +13,7 @@ import { Trouble } from './Trouble';
 type Phase = { name: 'starting' | 'failed'; wipe?: StartedApp } | { name: 'running'; app: StartedApp };
 
 /** Draws its children only while local data is open. A wipe passes through here, so no screen is left to write anything back. */
-export function StartupGate({ locales, children }: PropsWithChildren<{ locales: LocaleFiles }>) {
+export function StartupGate({ files, children }: PropsWithChildren<{ files: BundledFiles }>) {
   const services = useServices();
   const [phase, setPhase] = useState<Phase>({ name: 'starting' });
 
@@ -21,13 +21,13 @@ export function StartupGate({ locales, children }: PropsWithChildren<{ locales: 
     if (phase.name !== 'starting') return hideSplash();
 
     Promise.resolve(phase.wipe?.wipe())
-      .then(() => startUp(services, locales))
+      .then(() => startUp(services, files))
       .then((app) => setPhase({ name: 'running', app }))
       .catch((error: unknown) => {
         console.warn(error);
         setPhase({ ...phase, name: 'failed' });
       });
-  }, [phase, services, locales]);
+  }, [phase, services, files]);
 
   const localData = useMemo(
     () => (phase.name === 'running' ? { database: phase.app.database, wipe: () => setPhase({ name: 'starting', wipe: phase.app }) } : null),

@@ -10,16 +10,16 @@ import type { BundledFiles } from './bundledFiles';
 import { StartupGate } from './StartupGate';
 
 /** The whole app, on the services that an entry hands in. */
-export function createApp({ routes, locales }: BundledFiles, services: Services): ComponentType {
+export function createApp(files: BundledFiles, services: Services): ComponentType {
   preventAutoHideAsync();
 
   return function Stillgrass() {
     return (
       <ServicesContext value={services}>
         <AppThemeProvider>
-          <StartupGate locales={locales}>
+          <StartupGate files={files}>
             <FormatProvider>
-              <ExpoRoot context={routes} />
+              <ExpoRoot context={files.routes} />
             </FormatProvider>
           </StartupGate>
         </AppThemeProvider>

@@ -16,9 +16,11 @@ import { hideToast } from '@/shared/state/toast';
 import { openDatabase, type Database } from '@/shared/storage/database';
 import { TABLES } from '@/shared/storage/schema';
 
+import type { BundledFiles } from './bundledFiles';
 import { loadFonts } from './fonts';
 
 const SAVED_STORES = [useSettings, useModeration, useDraft, useReminderPrompt];
+const FIRST_ROUTES = /_layout|\(tabs\)\/index/;
 
 export type StartedApp = {
   database: Database;
@@ -27,13 +29,20 @@ export type StartedApp = {
   wipe(): Promise<void>;
 };
 
-/** Reads all that is saved, so that the first screen is drawn once, complete. */
-export async function startUp(services: Services, locales: LocaleFiles): Promise<StartedApp> {
-  const fontsLoaded = loadFonts();
-  await loadSettings(services, locales);
+/** Reads all that is saved, so that the first screen never waits for data. */
+export async function startUp(services: Services, { routes, locales }: BundledFiles): Promise<StartedApp> {
+  // SQLite takes longest and works on another thread, so it starts first. The rest fills the wait, the first screen's modules included.
+  const steps = [
+    services.openSqlite().then(openDatabase),
+    openQueryClient(),
+    loadSettings(services, locales),
+    loadFonts().then(() => routes.keys().forEach((route) => FIRST_ROUTES.test(route) && routes(route))),
+  ] as const;
+  // A failure waits for the other steps, which bring the words and fonts to report it in.
+  await Promise.allSettled(steps);
+  const [database, { queryClient, close }] = await Promise.all(steps);
 
-  const [database, { queryClient, close }] = await Promise.all([services.openSqlite().then(openDatabase), openQueryClient()]);
-  await Promise.all([fontsLoaded, ...TABLES.map((table) => queryClient.fetchQuery(recordsQuery(database, table)))]);
+  await Promise.all(TABLES.map((table) => queryClient.fetchQuery(recordsQuery(database, table))));
   resumeBackground();
 
   async function wipe() {
