@@ -1,6 +1,7 @@
 import { Stack } from 'expo-router';
 
 import { useHasHome } from '@/shared/queries/home';
+import { Deferred } from '@/shared/ui/Deferred';
 import { DialogHost } from '@/shared/ui/DialogHost';
 import { WelcomeScreen } from '@/features/welcome/WelcomeScreen';
 
@@ -16,7 +17,11 @@ export function RootNavigator() {
   return (
     <DialogHost>
       {hasHome ? <Stack screenOptions={{ headerShown: false }} /> : <WelcomeScreen />}
-      {hasHome && <Jobs />}
+      {hasHome && (
+        <Deferred>
+          <Jobs />
+        </Deferred>
+      )}
       <ToastBar />
     </DialogHost>
   );

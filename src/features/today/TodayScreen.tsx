@@ -1,3 +1,4 @@
+import { Deferred } from '@/shared/ui/Deferred';
 import { DueReminders } from '@/shared/ui/DueReminders';
 import { OpenBites } from '@/shared/ui/OpenBites';
 import { LastUpdatedBanner, MissingScore } from '@/shared/ui/ScoreStatus';
@@ -13,7 +14,7 @@ import { WeekStrip } from './components/WeekStrip';
 import { useTodayData } from './useTodayData';
 
 export function TodayScreen() {
-  const { mode, place, places, choosePlace, current, details, week, status, ...data } = useTodayData();
+  const { mode, place, places, choosePlace, input, current, status, ...data } = useTodayData();
 
   return (
     <TabScreen onRefresh={data.pull} refreshing={data.pulling}>
@@ -21,12 +22,14 @@ export function TodayScreen() {
       {places.length > 1 && <PlaceStrip places={places} mode={data.placesMode} chosenId={place.id} onChoose={choosePlace} />}
       {current && <LastUpdatedBanner status={status} />}
       {current ? <GaugeCard moment="now" {...current} /> : <MissingScore status={status} />}
-      <DueReminders />
-      {week.length > 0 && <WeekStrip week={week} today={data.today} placeId={place.id} />}
-      <OpenBites />
-      <FirstAidLink mode={mode} />
-      {details && <CurrentDetails credit={data.credit} {...details} />}
-      <Elsewhere hasSavedPlaces={places.length > 1} placeId={place.id} outings={data.outings} />
+      <Deferred>
+        <DueReminders />
+        {input && <WeekStrip input={input} placeId={place.id} />}
+        <OpenBites />
+        <FirstAidLink mode={mode} />
+        {current && <CurrentDetails credit={data.credit} {...current} />}
+        <Elsewhere hasSavedPlaces={places.length > 1} placeId={place.id} outings={data.outings} />
+      </Deferred>
     </TabScreen>
   );
 }

@@ -1,7 +1,6 @@
 import { useDeferredValue, useMemo, useState } from 'react';
 
-import { placeDateAt } from '@/shared/domain/placeClock';
-import { currentOutlook, weekOutlook } from '@/shared/domain/risk/outlook';
+import { currentOutlook } from '@/shared/domain/risk/outlook';
 import { usePlace, usePlaces, usePlannedOutings } from '@/shared/queries/places';
 import { useRiskInput, useWeatherStatus } from '@/shared/queries/risk';
 import { useServerConfig } from '@/shared/queries/serverConfig';
@@ -19,10 +18,8 @@ export function useTodayData() {
     return input && outlook && { input, outlook };
   }, [input]);
 
-  // The gauge is drawn first. The place cards, the week and the details, which cost far more, follow in the next frame.
+  // The gauge answers a change of mode first, and up to eleven place cards follow it.
   const placesMode = useDeferredValue(mode);
-  const weekInput = useDeferredValue(input);
-  const details = useDeferredValue(current, null);
 
   /** The list's own spinner answers only a pull, not a refresh that runs behind the saved weather. */
   async function pull() {
@@ -39,10 +36,8 @@ export function useTodayData() {
     choosePlace,
     outings: usePlannedOutings(),
     timeZone: input?.weather.timeZone,
-    today: input && placeDateAt(input.weather.timeZone, input.at),
+    input,
     current,
-    details,
-    week: useMemo(() => (weekInput ? weekOutlook(weekInput) : []), [weekInput]),
     credit: useServerConfig()?.weatherCredit,
     status,
     pull,

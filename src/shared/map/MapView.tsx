@@ -5,6 +5,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useServices } from '@/shared/services/services';
 import { radius, space } from '@/shared/theme/tokens';
 import { useTheme } from '@/shared/theme/useTheme';
+import { Deferred } from '@/shared/ui/Deferred';
 import { IconButton } from '@/shared/ui/IconButton';
 
 import { cameraOn, ZOOM } from './camera';
@@ -34,7 +35,9 @@ export function MapView({ centreMark, height, style, children, ...scene }: Props
   return (
     <View style={[height ? [styles.inset, { height, borderColor: colors.border }] : styles.full, style]}>
       <View style={StyleSheet.absoluteFill}>
-        <MapFrame ref={frameRef} html={page.html} baseUrl={serverUrl} label={label} onMessage={onMessage} />
+        <Deferred>
+          <MapFrame ref={frameRef} html={page.html} baseUrl={serverUrl} label={label} onMessage={onMessage} />
+        </Deferred>
         {centreMark && <CentreMark shape={centreMark} />}
       </View>
       <View style={styles.buttons}>

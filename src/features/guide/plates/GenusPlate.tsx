@@ -5,6 +5,7 @@ import Svg from 'react-native-svg';
 import { memoise } from '@/shared/domain/memoise';
 import { useFormat } from '@/shared/i18n/useFormat';
 import { pigments, radius } from '@/shared/theme/tokens';
+import { Deferred } from '@/shared/ui/Deferred';
 
 import { isMosquito, type Genus } from '../genera';
 import { Artwork } from './Artwork';
@@ -28,12 +29,18 @@ export function GenusPlate({ genus }: Props) {
   return <Plate sheet={sheetOf(genus)} spokenDescription={t(`plates.spoken.${genus}`)} caption={caption} />;
 }
 
+function ThumbnailArtwork({ genus }: Props) {
+  return <Artwork parts={thumbnailOf(genus)} />;
+}
+
 /** It stands beside the genus's name, so a screen reader skips it. */
 export function GenusThumbnail({ genus, size }: Props & { size: number }) {
   return (
     <View aria-hidden style={{ width: size, height: size, backgroundColor: pigments.paper, borderRadius: radius.md, overflow: 'hidden' }}>
       <Svg width={size} height={size} viewBox={`0 0 ${THUMBNAIL_SIDE} ${THUMBNAIL_SIDE}`}>
-        <Artwork parts={thumbnailOf(genus)} />
+        <Deferred>
+          <ThumbnailArtwork genus={genus} />
+        </Deferred>
       </Svg>
     </View>
   );

@@ -6,6 +6,7 @@ import { estimateRisk } from '@/shared/domain/risk/estimate';
 import { useRiskInput } from '@/shared/queries/risk';
 import { radius, space } from '@/shared/theme/tokens';
 import { useTheme } from '@/shared/theme/useTheme';
+import { Deferred } from '@/shared/ui/Deferred';
 import { HABITAT_ICONS } from '@/shared/ui/HabitatChoice';
 import { Icon } from '@/shared/ui/Icon';
 import { Score } from '@/shared/ui/Score';
@@ -17,6 +18,8 @@ import type { Mode } from '@stillgrass/contract/mode';
 
 type Props = { places: Place[]; mode: Mode; chosenId: string; onChoose(id: string): void };
 type CardProps = Pick<Props, 'mode' | 'onChoose'> & { place: Place; chosen: boolean };
+
+const CARDS_IN_VIEW = 3;
 
 const card = {
   flexGrow: 1,
@@ -51,11 +54,14 @@ const PlaceCard = memo(function PlaceCard({ place, mode, chosen, onChoose }: Car
 
 export const PlaceStrip = memo(function PlaceStrip({ places, mode, chosenId, onChoose }: Props) {
   const { t } = useTranslation();
+  const cards = places.map((place) => (
+    <PlaceCard key={place.id} place={place} mode={mode} chosen={place.id === chosenId} onChoose={onChoose} />
+  ));
+
   return (
     <Strip role="radiogroup" aria-label={t('places.title')}>
-      {places.map((place) => (
-        <PlaceCard key={place.id} place={place} mode={mode} chosen={place.id === chosenId} onChoose={onChoose} />
-      ))}
+      {cards.slice(0, CARDS_IN_VIEW)}
+      <Deferred>{cards.slice(CARDS_IN_VIEW)}</Deferred>
     </Strip>
   );
 });

@@ -4,8 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { weekdayOf, type CalendarDate } from '@/shared/domain/calendar';
+import { placeDateAt } from '@/shared/domain/placeClock';
 import type { ScoredSpan } from '@/shared/domain/risk/curve';
-import type { Outlook } from '@/shared/domain/risk/outlook';
+import type { RiskInput } from '@/shared/domain/risk/estimate';
+import { weekOutlook, type Outlook } from '@/shared/domain/risk/outlook';
 import { levelOf } from '@/shared/domain/risk/result';
 import { useFormat } from '@/shared/i18n/useFormat';
 import { useRiskWords } from '@/shared/i18n/useRiskWords';
@@ -18,7 +20,8 @@ import { Strip } from '@/shared/ui/Strip';
 import { Text } from '@/shared/ui/Text';
 import { Touchable } from '@/shared/ui/Touchable';
 
-type Props = { week: Outlook[]; today: CalendarDate | null; placeId: string };
+type Props = { input: RiskInput; placeId: string };
+type CellProps = { day: Outlook; today: CalendarDate; placeId: string };
 
 const cell = { flexGrow: 1, justifyContent: 'space-between', borderWidth: 1, borderRadius: radius.md } as const;
 
@@ -59,7 +62,7 @@ function PeakFoot({ peak, timeZone }: { peak: ScoredSpan; timeZone: string }) {
   );
 }
 
-function DayCell({ day, today, placeId }: Omit<Props, 'week'> & { day: Outlook }) {
+function DayCell({ day, today, placeId }: CellProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const format = useFormat();
@@ -82,8 +85,12 @@ function DayCell({ day, today, placeId }: Omit<Props, 'week'> & { day: Outlook }
   );
 }
 
-export const WeekStrip = memo(function WeekStrip({ week, ...rest }: Props) {
+export const WeekStrip = memo(function WeekStrip({ input, placeId }: Props) {
   const { t } = useTranslation();
+  const week = weekOutlook(input);
+  const today = placeDateAt(input.weather.timeZone, input.at);
+  if (week.length === 0) return null;
+
   return (
     <Stack gap="sm">
       <Row wrap justify="space-between">
@@ -96,7 +103,7 @@ export const WeekStrip = memo(function WeekStrip({ week, ...rest }: Props) {
       </Row>
       <Strip role="group" aria-label={t('today.week.title')}>
         {week.map((day) => (
-          <DayCell key={day.date} day={day} {...rest} />
+          <DayCell key={day.date} day={day} today={today} placeId={placeId} />
         ))}
       </Strip>
     </Stack>
