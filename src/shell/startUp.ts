@@ -36,7 +36,7 @@ export async function startUp(services: Services, { routes, locales }: BundledFi
     services.openSqlite().then(openDatabase),
     openQueryClient(),
     loadSettings(services, locales),
-    loadFonts().then(() => routes.keys().forEach((route) => FIRST_ROUTES.test(route) && routes(route))),
+    loadFonts().then(() => evaluateFirstRoutes(routes)),
   ] as const;
   // A failure waits for the other steps, which bring the words and fonts to report it in.
   await Promise.allSettled(steps);
@@ -54,6 +54,10 @@ export async function startUp(services: Services, { routes, locales }: BundledFi
   }
 
   return { database, queryClient, wipe };
+}
+
+function evaluateFirstRoutes(routes: BundledFiles['routes']) {
+  for (const route of routes.keys()) if (FIRST_ROUTES.test(route)) routes(route);
 }
 
 async function loadSettings({ system }: Services, locales: LocaleFiles) {
