@@ -1,9 +1,10 @@
 import { Stack } from 'expo-router';
 
+import { WelcomeScreen } from '@/features/welcome/WelcomeScreen';
 import { useHasHome } from '@/shared/queries/home';
+import { NavigatorTheme } from '@/shared/theme/NavigatorTheme';
 import { Deferred } from '@/shared/ui/Deferred';
 import { DialogHost } from '@/shared/ui/DialogHost';
-import { WelcomeScreen } from '@/features/welcome/WelcomeScreen';
 
 import { Jobs } from './jobs/Jobs';
 import { ToastBar } from './ToastBar';
@@ -15,14 +16,16 @@ export function RootNavigator() {
   useDeviceSignals();
 
   return (
-    <DialogHost>
-      {hasHome ? <Stack screenOptions={{ headerShown: false }} /> : <WelcomeScreen />}
-      {hasHome && (
-        <Deferred>
-          <Jobs />
-        </Deferred>
-      )}
-      <ToastBar />
-    </DialogHost>
+    <NavigatorTheme>
+      <DialogHost>
+        {hasHome ? <Stack screenOptions={{ headerShown: false }} /> : <WelcomeScreen />}
+        {hasHome && (
+          <Deferred>
+            <Jobs />
+          </Deferred>
+        )}
+        <ToastBar />
+      </DialogHost>
+    </NavigatorTheme>
   );
 }

@@ -1,9 +1,8 @@
-import { DefaultTheme, LocaleProvider, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useMemo, type PropsWithChildren } from 'react';
 import { useColorScheme } from 'react-native';
 // Paper's Babel plugin can't place MD3LightTheme or MD3DarkTheme, so importing either would bundle every component.
-import { DefaultTheme as PaperDefaultTheme, PaperProvider } from 'react-native-paper';
+import { DefaultTheme, PaperProvider } from 'react-native-paper';
 
 import { useSettings } from '@/shared/state/settings';
 
@@ -12,7 +11,7 @@ import { ThemeContext } from './useTheme';
 
 function paperThemeOf({ dark, colors }: Theme) {
   // Paper sets its own animation scale, to zero when the phone asks for reduced motion.
-  const { animation, ...base } = PaperDefaultTheme;
+  const { animation, ...base } = DefaultTheme;
   return {
     ...base,
     dark,
@@ -35,30 +34,21 @@ function paperThemeOf({ dark, colors }: Theme) {
   };
 }
 
-function navigatorThemeOf({ dark, colors }: Theme) {
-  const { accent, page, card, text, border } = colors;
-  return { ...DefaultTheme, dark, colors: { primary: accent, notification: accent, background: page, card, text, border } };
-}
-
 export function AppThemeProvider({ children }: PropsWithChildren) {
   const systemScheme = useColorScheme();
   const dark = useSettings(({ theme }) => (theme === 'system' ? systemScheme : theme) === 'dark');
   const locale = useSettings((settings) => settings.locale);
   const textSize = useSettings((settings) => settings.textSize);
 
-  const { theme, paper, navigator } = useMemo(() => {
+  const { theme, paper } = useMemo(() => {
     const theme = createTheme(dark, locale, textSize);
-    return { theme, paper: paperThemeOf(theme), navigator: navigatorThemeOf(theme) };
+    return { theme, paper: paperThemeOf(theme) };
   }, [dark, locale, textSize]);
 
   return (
     <ThemeContext value={theme}>
       <StatusBar style={dark ? 'light' : 'dark'} />
-      <PaperProvider theme={paper}>
-        <ThemeProvider value={navigator}>
-          <LocaleProvider direction={theme.direction}>{children}</LocaleProvider>
-        </ThemeProvider>
-      </PaperProvider>
+      <PaperProvider theme={paper}>{children} </PaperProvider>
     </ThemeContext>
   );
 }

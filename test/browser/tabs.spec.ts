@@ -1,0 +1,20 @@
+import sharp from 'sharp';
+
+import { palettes } from '@/shared/theme/tokens';
+
+import { expect, test } from './support/flow';
+import { openApp, openTab, switchMode } from './support/phone';
+import { gauge } from './support/today';
+
+test("a tab that was out of view returns in the mode chosen meanwhile, on the theme's page colour", async ({ page }) => {
+  await openApp(page, '/', { theme: 'dark' });
+  await expect(gauge(page)).toHaveAccessibleName(/mosquito/);
+
+  await openTab(page, 'Checklist');
+  await switchMode(page, 'Tick');
+  await openTab(page, 'Today');
+  await expect(gauge(page)).toHaveAccessibleName(/tick/);
+
+  const margin = await page.screenshot({ clip: { x: 2, y: 100, width: 1, height: 1 } });
+  expect(`#${(await sharp(margin).removeAlpha().raw().toBuffer()).toString('hex')}`).toBe(palettes.dark.page);
+});
