@@ -2,17 +2,6 @@ import { z } from 'zod';
 
 import { latitudeSchema, longitudeSchema, roundPoint, type Point } from './point';
 
-function isTimeZone(timeZone: string): boolean {
-  try {
-    new Intl.DateTimeFormat('en-US', { timeZone });
-    return true;
-  } catch {
-    return false;
-  }
-}
-
-export const timeZoneSchema = z.string().refine(isTimeZone, 'Not an IANA time zone');
-
 /** Covers the hour that starts at `time`; `precipMm` is what falls in that hour. */
 const weatherHourSchema = z.object({
   time: z.iso.datetime(),
@@ -29,7 +18,8 @@ export const weatherSnapshotSchema = z.object({
   fetchedAt: z.iso.datetime(),
   lat: latitudeSchema,
   lon: longitudeSchema,
-  timeZone: timeZoneSchema,
+  // The phone may not know a zone that the server does, and must not lose its weather over that.
+  timeZone: z.string(),
   hourly: z.array(weatherHourSchema).min(1),
   daily: z.array(weatherDaySchema),
 });

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import type { Point } from '@stillgrass/contract/point';
-import { timeZoneSchema, type WeatherDay, type WeatherHour, type WeatherSnapshot } from '@stillgrass/contract/weather';
+import type { WeatherDay, WeatherHour, WeatherSnapshot } from '@stillgrass/contract/weather';
 
 import { DAY_MS, HOUR_MS, SECOND_MS } from '../time';
 import { PAST_DAYS, UpstreamError } from './upstream';
@@ -13,8 +13,17 @@ const HOURS_THAT_MAKE_A_DAY = 20;
 /** A reading that no weather on Earth gives, such as -999, counts as missing. */
 const readings = (min: number, max: number) => z.array(z.number().min(min).max(max).nullable().catch(null));
 
+function isTimeZone(timeZone: string): boolean {
+  try {
+    new Intl.DateTimeFormat('en-US', { timeZone });
+    return true;
+  } catch {
+    return false;
+  }
+}
+
 const forecastSchema = z.object({
-  timezone: timeZoneSchema,
+  timezone: z.string().refine(isTimeZone, 'Not an IANA time zone'),
   utc_offset_seconds: z
     .int()
     .min(-DAY_MS / SECOND_MS)

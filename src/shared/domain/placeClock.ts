@@ -7,16 +7,33 @@ const CHANGE_STEP_MS = 15 * MINUTE_MS;
 
 const floorTo = (instant: number, span: number) => Math.floor(instant / span) * span;
 
+/** Hermes knows only the zones on the phone's own list, where these may still go by their former names. */
+const FORMER_NAMES: Record<string, string> = {
+  'America/Nuuk': 'America/Godthab',
+  'Asia/Kolkata': 'Asia/Calcutta',
+  'Asia/Yangon': 'Asia/Rangoon',
+  'Europe/Kyiv': 'Europe/Kiev',
+};
+
+const CLOCK_FACE = { hour12: false, year: 'numeric', month: 'numeric', day: 'numeric', hour: 'numeric', minute: 'numeric' } as const;
+
+function clockOf(timeZone: string): Intl.DateTimeFormat | null {
+  try {
+    return new Intl.DateTimeFormat('en-US', { ...CLOCK_FACE, timeZone });
+  } catch {
+    const formerName = FORMER_NAMES[timeZone];
+    return formerName ? clockOf(formerName) : null;
+  }
+}
+
+/** How far the phone's clock is ahead of UTC. */
+const phoneOffsetAt = (instant: number) => -new Date(instant).getTimezoneOffset() * MINUTE_MS;
+
 const offsetReaderOf = memoise((timeZone: string) => {
-  const clock = new Intl.DateTimeFormat('en-US', {
-    timeZone,
-    hour12: false,
-    year: 'numeric',
-    month: 'numeric',
-    day: 'numeric',
-    hour: 'numeric',
-    minute: 'numeric',
-  });
+  const clock = clockOf(timeZone);
+  // A zone that is newer than the phone is most likely the one that its user lives in.
+  if (!clock) return phoneOffsetAt;
+
   return memoise((instant: number) => {
     const [month = NaN, day, year = NaN, hour = NaN, minute] = clock.format(instant).split(/\D+/).map(Number);
     // Some engines write midnight as 24:00.
@@ -38,9 +55,10 @@ function offsetAt(timeZone: string, instant: number): number {
   return readOffset(floorTo(instant, CHANGE_STEP_MS));
 }
 
-/** Milliseconds since 1970 began on the place's clock. */
-function wallTime(timeZone: string, at: Date): number {
-  return at.getTime() + offsetAt(timeZone, at.getTime());
+/** Milliseconds since 1970 began on the place's clock or, with no zone, on the phone's. */
+export function wallTime(timeZone: string | undefined, at: Date): number {
+  const instant = at.getTime();
+  return instant + (timeZone ? offsetAt(timeZone, instant) : phoneOffsetAt(instant));
 }
 
 const dateOfMidnight = memoise((midnight: number): CalendarDate => new Date(midnight).toISOString().slice(0, 10));

@@ -1,6 +1,7 @@
 import type { TFunction } from 'i18next';
 
 import { addDays, DAY_MS, HOUR_MS, MINUTE_MS, type CalendarDate } from '@/shared/domain/calendar';
+import { wallTime } from '@/shared/domain/placeClock';
 import type { Direction, RegionalSettings } from '@/shared/services/system';
 import type { Settings } from '@/shared/state/settings';
 
@@ -54,9 +55,9 @@ export function createFormat({ t, languageTag, direction, units, firstWeekday, u
   const number = (value: number, decimals = 0) => numbers(decimals).format(Number(value.toFixed(decimals)) + 0);
   const onCalendar = (date: CalendarDate, options: Intl.DateTimeFormatOptions) =>
     dates({ ...options, timeZone: 'UTC' }).format(new Date(date));
-  // A formatter keeps the zone that it was made in. Shifting by the offset follows the phone when it travels.
+  // A formatter keeps the zone that it was made in when the phone travels, and throws on a zone that the phone lacks.
   const onClock = (at: Date, options: Intl.DateTimeFormatOptions, timeZone?: string) =>
-    dates({ ...options, timeZone: timeZone ?? 'UTC' }).format(timeZone ? at : at.getTime() - at.getTimezoneOffset() * MINUTE_MS);
+    dates({ ...options, timeZone: 'UTC' }).format(wallTime(timeZone, at));
 
   return {
     /** 0 is Sunday. */

@@ -41,3 +41,20 @@ test('two weeks of hours ask Intl about four instants at most', () => {
   expect(format.mock.calls.length).toBeLessThanOrEqual(4);
   format.mockRestore();
 });
+
+test('a phone that knows a zone only by its former name still keeps its clock', () => {
+  const { DateTimeFormat } = Intl;
+  const oldPhone = jest.spyOn(Intl, 'DateTimeFormat').mockImplementation((locale, options) => {
+    if (options.timeZone === 'Asia/Kolkata') throw new RangeError('Incorrect timeZone information provided');
+    return new DateTimeFormat(locale, options);
+  });
+  jest.isolateModules(() => {
+    const freshClock = jest.requireActual('@/shared/domain/placeClock');
+    expect(freshClock.placeTimeOn('Asia/Kolkata', '2027-04-04', 12)).toEqual(new Date('2027-04-04T06:30Z'));
+  });
+  oldPhone.mockRestore();
+});
+
+test("a zone that the phone has never heard of goes by the phone's clock", () => {
+  expect(placeTimeOn('America/Newly_Split', '2027-04-10', 12)).toEqual(new Date(2027, 3, 10, 12));
+});
