@@ -3,5 +3,5 @@ import { router } from 'expo-router';
 import { Trouble } from '@/shell/Trouble';
 
 export default function NotFoundRoute() {
-  return <Trouble kind="missing" onRecover={() => router.replace('/')} />;
+  return <Trouble kind="missing" onRecover={() => router.dismissTo('/')} />;
 }

@@ -1,9 +1,10 @@
-import { Redirect, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 
 import { hasEntry } from '@/features/guide/entries';
 import { EntryScreen } from '@/features/guide/EntryScreen';
+import { ReturnTo } from '@/shared/ui/ReturnTo';
 
 export default function GuideEntryRoute() {
   const genus = useLocalSearchParams<{ genus: string }>().genus.toLowerCase();
-  return hasEntry(genus) ? <EntryScreen genus={genus} /> : <Redirect href="/guide" />;
+  return hasEntry(genus) ? <EntryScreen genus={genus} /> : <ReturnTo href="/guide" />;
 }

@@ -18,7 +18,7 @@ export function WithBite({ id, screen: Found }: Props) {
 
   return (
     <Screen title={t('bites.exposure.bite')}>
-      <EmptyState icon="tick" title={t('bites.missing')} action={{ label: t('bites.title'), onPress: () => router.replace('/bites') }} />
+      <EmptyState icon="tick" title={t('bites.missing')} action={{ label: t('bites.title'), onPress: () => router.dismissTo('/bites') }} />
     </Screen>
   );
 }

@@ -1,4 +1,3 @@
-import { Redirect } from 'expo-router';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
@@ -12,6 +11,7 @@ import { DiscardGuard } from '@/shared/ui/DiscardGuard';
 import { HabitatChoice } from '@/shared/ui/HabitatChoice';
 import { LinkRow } from '@/shared/ui/LinkRow';
 import { ErrorNotice } from '@/shared/ui/Notice';
+import { ReturnTo } from '@/shared/ui/ReturnTo';
 import { Screen } from '@/shared/ui/Screen';
 import { TextField } from '@/shared/ui/TextField';
 import type { Point } from '@stillgrass/contract/point';
@@ -40,7 +40,7 @@ export function PlaceFormScreen({ id }: Props) {
     form.save();
   }
 
-  if (!form.isAvailable) return <Redirect href="/places" />;
+  if (!form.isAvailable) return <ReturnTo href="/places" />;
 
   if (!draft.point || moving) {
     return (

@@ -1,3 +1,4 @@
+import { useSegments } from 'expo-router';
 import { useEffect } from 'react';
 
 import { typesToStart } from '@/shared/domain/reminders/banners';
@@ -14,14 +15,25 @@ import { useReminderSchedule } from './useReminderSchedule';
 
 /** The only part of the app that schedules anything. */
 export function ReminderJob() {
-  const { notifier } = useServices();
-  const open = useOpenReminder();
-
   useReminderSchedule();
   useBannerStart();
-  useEffect(() => notifier.onTap(open), [notifier, open]);
 
-  return <ReminderQuestion />;
+  return (
+    <>
+      <ReminderTaps />
+      <ReminderQuestion />
+    </>
+  );
+}
+
+function ReminderTaps() {
+  const { notifier } = useServices();
+  // `router.canDismiss()` says no on a screen that a link started the app on.
+  const [group] = useSegments();
+  const open = useOpenReminder({ isAboveTabs: group !== undefined && group !== '(tabs)' });
+
+  useEffect(() => notifier.onTap(open), [notifier, open]);
+  return null;
 }
 
 /** Notes from when banners count: at first launch, and again if the clock is set back. */

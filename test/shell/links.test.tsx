@@ -1,0 +1,35 @@
+import { act, screen, userEvent } from '@testing-library/react-native';
+import { getLinkingURL } from 'expo-linking';
+
+import { renderApp } from '@test/support/renderApp';
+
+function openByLink(path) {
+  getLinkingURL.mockReturnValue(`stillgrass://${path}`);
+  return renderApp();
+}
+
+async function expectOnlyTabsOn(name) {
+  await screen.findByRole('tab', { name, selected: true });
+  expect(screen.getAllByRole('tab', { name, includeHiddenElements: true })).toHaveLength(1);
+}
+
+test('a reminder tapped on a screen that a link opened returns to the tabs beneath it', async () => {
+  const { notifier } = await openByLink('first-aid/tick');
+  await screen.findByRole('button', { name: 'Back' });
+  await act(async () => notifier.tap({ type: 'weekly' }));
+  await expectOnlyTabsOn('Checklist');
+
+  await act(async () => notifier.tap({ type: 'larva' }));
+  await expectOnlyTabsOn('Map');
+});
+
+test('a link to an unknown genus ends on the guide', async () => {
+  await openByLink('guide/dragon');
+  await expectOnlyTabsOn('Guide');
+});
+
+test('a link to no page leads back to Today', async () => {
+  await openByLink('no/such/page');
+  await userEvent.press(await screen.findByRole('button', { name: 'Back to Today' }));
+  await expectOnlyTabsOn('Today');
+});
