@@ -16,6 +16,8 @@ export const previewSystem: System = {
   async openSettings() {
     showToast({ message: "A phone opens its settings here. In the preview, use the browser's site settings." });
   },
+  // A page can't reach the browser's cache.
+  async clearCaches() {},
   // A browser mirrors without a reload.
   async applyDirection(direction) {
     document.dir = direction;

@@ -22,6 +22,8 @@ export async function weatherRoutes(server: FastifyInstance, parts: ServerParts)
   server.get('/v1/weather', async (request, reply) => {
     const snapshot = await relay(weatherPointOf(parseInput(querySchema, request.query)));
     if (!snapshot) return reply.code(502).send({ code: 'weather_unavailable', message: 'The forecast service gave no usable answer' });
+    // A phone's HTTP cache would keep the address, and so the position.
+    reply.header('cache-control', 'no-store');
     return sendGzippedJson(request, reply, snapshot);
   });
 }

@@ -5,6 +5,7 @@ import { getCalendars, getLocales } from 'expo-localization';
 
 import type { System } from '@/shared/services/system';
 
+import { clearDeviceCaches } from './caches';
 import { applyDeviceDirection } from './direction';
 
 // Left alone, NetInfo probes a Google address every minute on iOS.
@@ -31,5 +32,6 @@ export const deviceSystem: System = {
     await openURL(url);
   },
   openSettings,
+  clearCaches: clearDeviceCaches,
   applyDirection: applyDeviceDirection,
 };

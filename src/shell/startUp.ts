@@ -48,7 +48,7 @@ export async function startUp(services: Services, { routes, locales }: BundledFi
   async function wipe() {
     close();
     hideToast();
-    await Promise.all([services.notifier.cancelAll(), services.photos.clear(), database.destroy()]);
+    await Promise.all([services.notifier.cancelAll(), services.photos.clear(), services.system.clearCaches(), database.destroy()]);
     // Last, so that an app killed halfway still opens on Settings and can be wiped again.
     await AsyncStorage.clear();
   }

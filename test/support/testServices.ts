@@ -32,6 +32,7 @@ function createFakeSystem() {
     setOnline: (online: boolean) => reportConnection(online),
     openLink: jest.fn(async () => {}),
     openSettings: jest.fn(async () => {}),
+    clearCaches: jest.fn(async () => {}),
     applyDirection: jest.fn(async () => {}),
   };
 }

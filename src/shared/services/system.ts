@@ -19,6 +19,8 @@ export type System = {
   watchConnection(listener: (online: boolean) => void): () => void;
   openLink(url: string): Promise<void>;
   openSettings(): Promise<void>;
+  /** Removes the stored map tiles and photos, which show where the user has looked. */
+  clearCaches(): Promise<void>;
   /** Lays the app out in this direction. A phone reloads the app to do so: save first. */
   applyDirection(direction: Direction): Promise<void>;
 };

@@ -38,13 +38,14 @@ test('with a post out and the server unreachable, waiting deletes nothing and wi
   expect([await pinRows(app), app.notifier.scheduled]).toEqual([[], []]);
 });
 
-test('someone who never posted needs no connection', async () => {
+test('someone who never posted needs no connection, and the caches go too', async () => {
   const app = await renderApp({ path: '/settings', records: [put(pinsTable, aPin())] });
   app.community.setTrouble({ unreachable: true });
   await deleteEverything();
   await firstLaunch();
 
   expect(await pinRows(app)).toEqual([]);
+  expect(app.system.clearCaches).toHaveBeenCalled();
 });
 
 test('weather and a district that arrive after the wipe are not saved', async () => {
