@@ -31,10 +31,11 @@ export function joinNewest(newest: FeedPage, saved: Post[]): Post[] | null {
   return seam < 0 ? null : [...newest.posts, ...saved.slice(seam + 1)];
 }
 
-/** Hidden and blocked posts take no visible post's place. They are kept too, so that Undo and Unblock work offline. */
+/** Hidden and blocked posts take no visible post's place. As many of them are kept too, so that Undo and Unblock work offline. */
 function trim(posts: Post[], isAllowed: Sync['isAllowed']): Post[] {
   const firstExtra = posts.filter(isAllowed)[KEPT];
-  return firstExtra ? posts.slice(0, posts.indexOf(firstExtra)) : posts;
+  const extraUnseen = new Set(posts.filter((post) => !isAllowed(post)).slice(KEPT));
+  return posts.slice(0, firstExtra && posts.indexOf(firstExtra)).filter((post) => !extraUnseen.has(post));
 }
 
 /** Brings the saved list up to date, usually with one small request. */

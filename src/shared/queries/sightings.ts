@@ -1,7 +1,7 @@
 import { queryOptions, useQuery, type QueryClient } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
-import { DAY_MS, MINUTE_MS } from '@/shared/domain/calendar';
+import { MINUTE_MS } from '@/shared/domain/calendar';
 import type { Place } from '@/shared/domain/place';
 import { allowedBy, feedScopeOf, isExpired, withJustSent, type FeedScope, type Listing } from '@/shared/domain/sightings';
 import { syncSightings, type Sightings } from '@/shared/domain/sightingsSync';
@@ -10,7 +10,7 @@ import { useServices } from '@/shared/services/services';
 import { useNow } from '@/shared/state/clock';
 import { useModeration } from '@/shared/state/moderation';
 import { ownPostsTable } from '@/shared/storage/ownPosts';
-import { FEED_DAYS, FEED_PAGE_MAX } from '@stillgrass/contract/limits';
+import { FEED_PAGE_MAX } from '@stillgrass/contract/limits';
 import type { Mode } from '@stillgrass/contract/mode';
 import type { Post } from '@stillgrass/contract/posts';
 
@@ -20,29 +20,17 @@ const POSTS_FRESH_MS = 30 * MINUTE_MS;
 
 const LAUNCHED_AT = Date.now();
 
-/** A former home's list would stay in storage after all its posts have expired. */
-function forgetOldDistricts(queryClient: QueryClient) {
-  queryClient.removeQueries({
-    queryKey: ['sightings'],
-    type: 'inactive',
-    fetchStatus: 'idle',
-    predicate: ({ state }) => state.data !== undefined && Date.now() - state.dataUpdatedAt > FEED_DAYS * DAY_MS,
-  });
-}
-
 /** Asked for once at each launch, and then at most every half hour. */
 export function sightingsQuery(community: CommunityApi, scope: FeedScope) {
   return queryOptions({
     queryKey: ['sightings', scope],
-    queryFn: ({ client, queryKey }) => {
-      forgetOldDistricts(client);
-      return syncSightings({
+    queryFn: ({ client, queryKey }) =>
+      syncSightings({
         saved: client.getQueryData<Sightings>(queryKey),
         readPage: (paging) => community.listPosts({ ...scope, ...paging }),
         isAllowed: allowedBy(useModeration.getState()),
         now: new Date(),
-      });
-    },
+      }),
     meta: { saved: true },
     staleTime: ({ state }) => (state.dataUpdatedAt < LAUNCHED_AT ? 0 : POSTS_FRESH_MS),
   });

@@ -3,6 +3,7 @@ import { useBackground } from '@/shared/state/background';
 import { DistrictJob } from './DistrictJob';
 import { OutboxJob } from './OutboxJob';
 import { ReminderJob } from './ReminderJob';
+import { SavedAnswersJob } from './SavedAnswersJob';
 
 /** The work that runs beside every screen. */
 export function Jobs() {
@@ -14,6 +15,7 @@ export function Jobs() {
       <DistrictJob />
       <OutboxJob />
       <ReminderJob />
+      <SavedAnswersJob />
     </>
   );
 }

@@ -20,6 +20,7 @@ function aDistrict() {
     api,
     neighbour,
     moderation,
+    savedCount: () => saved.posts.length,
     pass: (ms) => (time += ms),
     async post(count, author = neighbour) {
       for (let made = 0; made < count; made++) await api.createPost(aPostIn(TOKAT), author);
@@ -48,7 +49,7 @@ describe("a district's saved posts", () => {
     expect(await district.sync()).toEqual({ visible: district.api.stored(), downloaded: 5 });
   });
 
-  it('reach past a blocked author who fills whole pages', async () => {
+  it('reach past a blocked author who fills whole pages, and keep no more than 200 of theirs', async () => {
     const district = aDistrict();
     await district.post(4);
     const wanted = district.api.stored();
@@ -56,6 +57,7 @@ describe("a district's saved posts", () => {
     district.moderation.blockedAuthors.push({ id: district.api.stored()[0].authorId });
 
     expect((await district.sync()).visible).toEqual(wanted);
+    expect(district.savedCount()).toBe(204);
   });
 
   it('stop at the newest 200', async () => {
