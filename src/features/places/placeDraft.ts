@@ -1,4 +1,5 @@
 import type { Habitat, Place } from '@/shared/domain/place';
+import { looksEmpty } from '@/shared/domain/typedText';
 import { countCharacters } from '@stillgrass/contract/limits';
 import type { Point } from '@stillgrass/contract/point';
 
@@ -20,7 +21,7 @@ export function tidyName(typed: string): string {
 /** Cards and reminders tell places apart by name alone, so no two may share one. */
 export function nameProblem(typed: string, others: readonly Place[]): 'nameMissing' | 'nameTooLong' | 'nameTaken' | null {
   const name = tidyName(typed).toLowerCase();
-  if (name === '') return 'nameMissing';
+  if (looksEmpty(name)) return 'nameMissing';
   if (countCharacters(typed) > PLACE_NAME_MAX) return 'nameTooLong';
   return others.some((other) => other.name.toLowerCase() === name) ? 'nameTaken' : null;
 }

@@ -2,6 +2,7 @@ import { countCharacters } from '@stillgrass/contract/limits';
 
 import { currentDayOf, type TickBite } from './bite';
 import type { CalendarDate } from './calendar';
+import { looksEmpty } from './typedText';
 
 export const BITE_TEXT_MAX = { person: 40, bodySite: 80, notes: 500 } as const;
 
@@ -25,7 +26,7 @@ export function problemsOf(draft: BiteDraft, latest: CalendarDate): DraftProblem
   const isTooLong = (field: keyof typeof BITE_TEXT_MAX) => countCharacters(draft[field] ?? '') > BITE_TEXT_MAX[field];
   const problems: DraftProblem[] = [];
   if (draft.bittenAt > latest) problems.push('future_date');
-  if (draft.person?.trim() === '') problems.push('missing_name');
+  if (draft.person !== null && looksEmpty(draft.person)) problems.push('missing_name');
   if (isTooLong('person') || isTooLong('bodySite') || isTooLong('notes')) problems.push('too_long');
   return problems;
 }

@@ -1,7 +1,9 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInputProps } from 'react-native';
 import { TextInput } from 'react-native-paper';
 
+import { withoutBrokenCharacters } from '@/shared/domain/typedText';
 import { radius, space } from '@/shared/theme/tokens';
 import { useTheme } from '@/shared/theme/useTheme';
 import { countCharacters } from '@stillgrass/contract/limits';
@@ -22,14 +24,25 @@ type Props = Pick<
   error?: string | null;
 };
 
+/** A longer paste is turned away whole. It would stall the field, and Android can't read back a draft of megabytes. */
+const LONGEST_TAKEN = 10_000;
+
 /** The label stands above the field, since Paper's floating one does not mirror. */
-export function TextField({ label, limit, error, ...input }: Props) {
+export function TextField({ label, limit, error, onChangeText, ...input }: Props) {
   const { t } = useTranslation();
   const { colors, direction, textStyle } = useTheme();
   const { fontFamily, fontSize, lineHeight = 0 } = textStyle('body');
+  const [turnedAway, setTurnedAway] = useState(0);
   const used = countCharacters(input.value);
-  const problem = limit !== undefined && used > limit ? t('common.field.tooLong', { count: used - limit }) : error;
+  const excess = Math.max(used, turnedAway) - (limit ?? LONGEST_TAKEN);
+  const problem = excess > 0 ? t('common.field.tooLong', { count: excess }) : error;
   useAnnouncement(problem);
+
+  function take(text: string) {
+    const length = countCharacters(text);
+    setTurnedAway(length > LONGEST_TAKEN ? length : 0);
+    if (length <= LONGEST_TAKEN) onChangeText(withoutBrokenCharacters(text));
+  }
 
   return (
     <Stack gap="xs">
@@ -53,6 +66,7 @@ export function TextField({ label, limit, error, ...input }: Props) {
           paddingTop: space.md,
           paddingBottom: space.md,
         }}
+        onChangeText={take}
         {...input}
       />
       {problem ? (
