@@ -13,6 +13,7 @@ import { useModeration } from '@/shared/state/moderation';
 import { useReminderPrompt } from '@/shared/state/reminderPrompt';
 import { updateSettings, useSettings } from '@/shared/state/settings';
 import { hideToast } from '@/shared/state/toast';
+import { authorTable } from '@/shared/storage/author';
 import { openDatabase, type Database } from '@/shared/storage/database';
 import { TABLES } from '@/shared/storage/schema';
 
@@ -43,6 +44,9 @@ export async function startUp(services: Services, { routes, locales }: BundledFi
   const [database, { queryClient, close }] = await Promise.all(steps);
 
   await Promise.all(TABLES.map((table) => queryClient.fetchQuery(recordsQuery(database, table))));
+
+  const [author] = await queryClient.fetchQuery(recordsQuery(database, authorTable));
+  if (author && author.id !== useSettings.getState().deviceId) await updateSettings({ deviceId: author.id });
   resumeBackground();
 
   async function wipe() {

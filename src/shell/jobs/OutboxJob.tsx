@@ -12,7 +12,7 @@ import { showToast } from '@/shared/state/toast';
 import { errandsTable } from '@/shared/storage/errands';
 import { ownPostsTable } from '@/shared/storage/ownPosts';
 
-import { recoverDraft } from './outboxRecovery';
+import { recoverDraft, recoverHiding } from './outboxRecovery';
 import { REST_MS, workOutbox } from './outboxWorker';
 
 const phone = {
@@ -38,6 +38,7 @@ export function OutboxJob() {
 
   useEffect(() => {
     runInBackground(async () => {
+      await recoverHiding(await read(errandsTable));
       if (await recoverDraft(photos, await read(ownPostsTable), system.newId())) router.navigate('/posts/new');
     }).catch(console.warn);
   }, [photos, read, system]);

@@ -4,6 +4,7 @@ import { put, remove, type Change } from '@/shared/queries/records';
 import type { Caller, CommunityApi } from '@/shared/services/communityApi';
 import { RefusedError } from '@/shared/services/errors';
 import type { Photos } from '@/shared/services/photos';
+import { authorTable } from '@/shared/storage/author';
 import { errandsTable } from '@/shared/storage/errands';
 import { ownPostsTable } from '@/shared/storage/ownPosts';
 import type { Table } from '@/shared/storage/table';
@@ -44,9 +45,9 @@ export async function workOutbox(outbox: Outbox): Promise<number> {
 }
 
 async function send(queued: OwnPost, outbox: Outbox) {
-  const { read, write, photos, onGiveUp } = outbox;
+  const { read, write, photos, caller, onGiveUp } = outbox;
   const post = { ...queued, mayHaveArrived: true };
-  if (!queued.mayHaveArrived) await write(put(ownPostsTable, post));
+  if (!queued.mayHaveArrived) await write(put(ownPostsTable, post), put(authorTable, { id: caller.deviceId }));
 
   const outcome = await upload(post, outbox);
   const wasDiscarded = !(await read(ownPostsTable)).some(({ id }) => id === post.id);

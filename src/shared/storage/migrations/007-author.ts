@@ -1,0 +1,5 @@
+export const createAuthor = `
+  CREATE TABLE author (
+    id TEXT PRIMARY KEY NOT NULL
+  );
+`;
