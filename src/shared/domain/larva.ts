@@ -1,6 +1,6 @@
 import type { WeatherSnapshot } from '@stillgrass/contract/weather';
 
-import { addDays, DAY_MS } from './calendar';
+import { addDays, DAY_MS, phoneDateAt, phoneTimeOn } from './calendar';
 import type { Pin } from './pin';
 import { placeDateAt } from './placeClock';
 
@@ -47,7 +47,14 @@ export function larvaReminderAt(pin: Pin): Date | null {
   return daysBeforeZero(pin, WARNING_DAYS);
 }
 
-export function countdownOf(pin: Pin, now: Date): Countdown | null {
+/** A count that starts over a day from now was timed by a wrong clock. Its water may be of any age, so it reached zero last midnight. */
+export function withBelievableCount(pin: Pin, now: Date): Pin {
+  if (pin.larvaDays === null || Date.parse(pin.lastResetAt) < now.getTime() + DAY_MS) return pin;
+  return { ...pin, lastResetAt: phoneTimeOn(addDays(phoneDateAt(now), -pin.larvaDays), 0).toISOString() };
+}
+
+export function countdownOf(saved: Pin, now: Date): Countdown | null {
+  const pin = withBelievableCount(saved, now);
   const dueAt = larvaDueAt(pin);
   const reminderAt = larvaReminderAt(pin);
   if (!dueAt || !reminderAt || pin.larvaDays === null) return null;

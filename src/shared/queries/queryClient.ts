@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { onlineManager, QueryClient } from '@tanstack/react-query';
+import { focusManager, onlineManager, QueryClient } from '@tanstack/react-query';
 import { experimental_createQueryPersister } from '@tanstack/react-query-persist-client';
 
 import { DAY_MS } from '@/shared/domain/calendar';
@@ -36,9 +36,13 @@ export async function openQueryClient(): Promise<{ queryClient: QueryClient; clo
       mutations: { networkMode: 'always', gcTime: 0 },
     },
   });
-  await persister.restoreQueries(queryClient);
+  // Saved answers can be fetched again, so one that can't be read must not keep the app from starting.
+  await persister.restoreQueries(queryClient).catch(console.warn);
+
   // An answer from the future means that the clock was set back, and it would otherwise stay fresh until then.
-  await queryClient.invalidateQueries({ predicate: ({ state }) => state.dataUpdatedAt > Date.now() });
+  const doubtTheFuture = () => queryClient.invalidateQueries({ predicate: ({ state }) => state.dataUpdatedAt > Date.now() });
+  const stopDoubting = focusManager.subscribe(doubtTheFuture);
+  await doubtTheFuture();
 
   const stopSaving = queryClient.getQueryCache().subscribe((event) => {
     // An answer that can't be saved is still shown, and is fetched again at the next launch.
@@ -51,6 +55,7 @@ export async function openQueryClient(): Promise<{ queryClient: QueryClient; clo
   return {
     queryClient,
     close() {
+      stopDoubting();
       stopSaving();
       queryClient.clear();
     },

@@ -17,7 +17,7 @@ export function recordsQuery<Item extends Identified>(database: Database, table:
   return queryOptions({
     queryKey: recordsKey(table.name),
     queryFn: () => table.readAll(database),
-    staleTime: Infinity,
+    staleTime: 'static',
     structuralSharing: false,
   });
 }

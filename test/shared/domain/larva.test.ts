@@ -48,8 +48,9 @@ test.each([
   expect(countdownOf(pin, now)).toMatchObject({ stage, daysLeft });
 });
 
-test('a clock set back never shows more than the full count', () => {
-  expect(countdownOf(pin, july(1)).daysLeft).toBe(7);
+test('a clock set back by hours shows no more than the full count, and one set back by days asks for a check', () => {
+  expect(countdownOf(pin, july(9, 19)).daysLeft).toBe(7);
+  expect(countdownOf(pin, july(1))).toMatchObject({ stage: 'overdue', daysLeft: 0 });
 });
 
 test('resolved pins and terrain have no countdown', () => {

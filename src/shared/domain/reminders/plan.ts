@@ -1,7 +1,7 @@
 import type { TickBite } from '@/shared/domain/bite';
 import { symptomsOn } from '@/shared/domain/biteSymptoms';
 import { DAY_MS, phoneDateAt } from '@/shared/domain/calendar';
-import { larvaReminderAt } from '@/shared/domain/larva';
+import { larvaReminderAt, withBelievableCount } from '@/shared/domain/larva';
 import { isOutingOver, type Outing } from '@/shared/domain/outing';
 import type { Pin } from '@/shared/domain/pin';
 import type { WeatherDay } from '@stillgrass/contract/weather';
@@ -33,7 +33,8 @@ export type ReminderPlan = {
 };
 
 export function planReminders(input: PlanInput): ReminderPlan {
-  const { weekly, afterRainEnabled, larvaEnabled, homeDays, pins, bites, outings, now } = input;
+  const { weekly, afterRainEnabled, larvaEnabled, homeDays, bites, outings, now } = input;
+  const pins = input.pins.map((pin) => withBelievableCount(pin, now));
   const today = phoneDateAt(now);
   const all = [
     ...(weekly ? weeklyReminders(weekly, now) : []),
@@ -47,7 +48,7 @@ export function planReminders(input: PlanInput): ReminderPlan {
     upcoming: all.filter(({ fireAt }) => fireAt > now).slice(0, MOST_SCHEDULED),
     due: REMINDER_TYPES.flatMap((type) => {
       const last = all.findLast((reminder) => reminder.type === type && reminder.fireAt <= now);
-      return (last && whatIsLeftOf(last, input)) ?? [];
+      return (last && whatIsLeftOf(last, { ...input, pins })) ?? [];
     }),
   };
 }
