@@ -19,7 +19,7 @@ export function BiteLogScreen() {
   const groups = GROUPS.filter((group) => log[group].length > 0);
 
   return (
-    <Screen title={t('bites.title')} footer={<Button icon="add" label={t('bites.log')} onPress={() => router.push('/bites/new')} />}>
+    <Screen title={t('bites.title')} footer={<Button icon="add" label={t('bites.log')} onPress={() => router.navigate('/bites/new')} />}>
       {groups.length === 0 && <EmptyState icon="tick" title={t('bites.empty.title')} body={t('bites.empty.body')} />}
       {groups.map((group) => (
         <Stack key={group}>

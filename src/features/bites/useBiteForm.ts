@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { shallow } from 'zustand/shallow';
@@ -11,11 +10,12 @@ import { useServices } from '@/shared/services/services';
 import { useToday } from '@/shared/state/clock';
 import { requestReminders } from '@/shared/state/reminderPrompt';
 import { bitesTable } from '@/shared/storage/bites';
-import { goBack } from '@/shared/ui/goBack';
 import { useAction } from '@/shared/ui/useAction';
+import { useExits } from '@/shared/ui/useExits';
 
 export function useBiteForm(bite: TickBite | undefined) {
   const { t } = useTranslation();
+  const { goBack, replaceWith } = useExits();
   const { system } = useServices();
   const today = useToday();
   const write = useRecordWriter();
@@ -39,9 +39,9 @@ export function useBiteForm(bite: TickBite | undefined) {
 
   useEffect(() => {
     if (stage !== 'saved') return;
-    if (isNew) router.replace(`/bites/${id}`);
+    if (isNew) replaceWith(`/bites/${id}`);
     else goBack();
-  }, [stage, isNew, id]);
+  }, [stage, isNew, id, goBack, replaceWith]);
 
   async function save() {
     if (problems.length > 0) setStage('refused');

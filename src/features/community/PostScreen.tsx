@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { radius } from '@/shared/theme/tokens';
 import { Card } from '@/shared/ui/Card';
 import { EmptyState } from '@/shared/ui/EmptyState';
-import { goBack } from '@/shared/ui/goBack';
 import { Notice } from '@/shared/ui/Notice';
 import { Screen } from '@/shared/ui/Screen';
+import { useExits } from '@/shared/ui/useExits';
 
 import { Caption } from './components/Caption';
 import { ServerPhoto } from './components/Photo';
@@ -20,6 +20,7 @@ type Props = { id: string };
 
 export function PostScreen({ id }: Props) {
   const { t } = useTranslation();
+  const { goBack } = useExits();
   const { post, isOwn } = usePost(id);
   const [showsOptions, setShowsOptions] = useState(false);
 

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { useState } from 'react';
 
 import { queuePost } from '@/shared/domain/outbox';
@@ -9,6 +8,7 @@ import { clearDraft, useDraft } from '@/shared/state/draft';
 import { updateSettings, useMode, useSettings } from '@/shared/state/settings';
 import { ownPostsTable } from '@/shared/storage/ownPosts';
 import { useAction } from '@/shared/ui/useAction';
+import { useExits } from '@/shared/ui/useExits';
 import { CAPTION_MAX, countCharacters } from '@stillgrass/contract/limits';
 import { isProfane } from '@stillgrass/contract/profanity/isProfane';
 
@@ -16,6 +16,7 @@ import { useDraftPhoto, type PhotoProblem } from './useDraftPhoto';
 import { useDraftPlace } from './useDraftPlace';
 
 export function useNewPost() {
+  const { dismissTo } = useExits();
   const write = useRecordWriter();
   const home = useHome();
   const locale = useSettings((settings) => settings.locale);
@@ -32,7 +33,7 @@ export function useNewPost() {
       await write(put(ownPostsTable, post));
       await Promise.all([clearDraft(), updateSettings({ mode })]);
       // A post from away would vanish from the home feed as soon as it is sent.
-      router.dismissTo(belongsTo(feedScopeOf(home, mode), post) ? '/community' : '/posts/mine');
+      dismissTo(belongsTo(feedScopeOf(home, mode), post) ? '/community' : '/posts/mine');
     },
     { inline: true },
   );

@@ -21,7 +21,7 @@ export function TickFirstAidScreen() {
   return (
     <Screen
       title={t('firstAid.tick.title')}
-      footer={<Button icon="add" label={t('firstAid.tick.log')} onPress={() => router.push('/bites/new')} />}
+      footer={<Button icon="add" label={t('firstAid.tick.log')} onPress={() => router.navigate('/bites/new')} />}
     >
       <TickWarningCard />
       <RemovalSteps />

@@ -9,16 +9,17 @@ import { useSettleReminders } from '@/shared/queries/reminders';
 import { Button } from '@/shared/ui/Button';
 import { Card } from '@/shared/ui/Card';
 import { CheckRow } from '@/shared/ui/CheckRow';
-import { goBack } from '@/shared/ui/goBack';
 import { Notice } from '@/shared/ui/Notice';
 import { Screen } from '@/shared/ui/Screen';
 import { useAction } from '@/shared/ui/useAction';
+import { useExits } from '@/shared/ui/useExits';
 
 type Props = { outingId: string };
 
 /** Every check starts unticked, whatever the week's checklist says: last night's look does not count for this morning. */
 export function BodyCheckScreen({ outingId }: Props) {
   const { t } = useTranslation();
+  const { goBack } = useExits();
   const format = useFormat();
   const outing = usePlannedOutings().find(({ id }) => id === outingId);
   const [ticked, setTicked] = useState<Partial<Record<ChecklistItemId, boolean>>>({});

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '@/shared/i18n/useFormat';
-import { usePlannedOutings, type PlannedOuting } from '@/shared/queries/places';
+import { usePlaces, usePlannedOutings, type PlannedOuting } from '@/shared/queries/places';
 import { BulletList } from '@/shared/ui/BulletList';
 import { Button } from '@/shared/ui/Button';
 import { Card } from '@/shared/ui/Card';
@@ -55,11 +55,16 @@ export function OutingScreen({ id }: Props) {
   const outings = usePlannedOutings();
   // Fixed on opening, so that a cancelled outing stays in view while the screen slides away.
   const [outing] = useState(() => outings.find((each) => each.id === id));
+  const place = usePlaces().find((each) => each.id === outing?.placeId);
   const plan = { label: t('places.outing.plan'), onPress: () => router.replace('/outings/new') };
 
   return (
     <Screen title={t('places.outing.title')}>
-      {outing ? <OutingDetail outing={outing} /> : <EmptyState icon="trail-sign-outline" title={t('places.outing.gone')} action={plan} />}
+      {outing && place ? (
+        <OutingDetail outing={{ ...outing, place }} />
+      ) : (
+        <EmptyState icon="trail-sign-outline" title={t('places.outing.gone')} action={plan} />
+      )}
     </Screen>
   );
 }

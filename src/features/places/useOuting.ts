@@ -5,13 +5,14 @@ import { put, remove, useRecordWriter } from '@/shared/queries/records';
 import { useReminderPlan } from '@/shared/queries/reminders';
 import { showToast } from '@/shared/state/toast';
 import { outingsTable } from '@/shared/storage/outings';
-import { goBack } from '@/shared/ui/goBack';
 import { useAction } from '@/shared/ui/useAction';
+import { useExits } from '@/shared/ui/useExits';
 
 import { useOutingWeek } from './useOutingWeek';
 
 export function useOuting({ place, ...outing }: PlannedOuting) {
   const { t } = useTranslation();
+  const { goBack } = useExits();
   const write = useRecordWriter();
 
   const restore = useAction(() => write(put(outingsTable, outing)));

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { useState } from 'react';
 
 import { addDays, type CalendarDate } from '@/shared/domain/calendar';
@@ -10,14 +9,19 @@ import { useToday } from '@/shared/state/clock';
 import { requestReminders } from '@/shared/state/reminderPrompt';
 import { outingsTable } from '@/shared/storage/outings';
 import { useAction } from '@/shared/ui/useAction';
+import { useExits } from '@/shared/ui/useExits';
 
 import { useOutingWeek } from './useOutingWeek';
+
+/** Long enough that a clock set a month ahead costs no outing that is still to come. */
+const PAST_KEPT_DAYS = 60;
 
 export type Suggestion = { placeId?: string; date?: CalendarDate };
 
 /** With nothing suggested, the plan starts out as the first saved place, tomorrow. */
 export function useOutingPlanner(suggested: Suggestion) {
   const { system } = useServices();
+  const { replaceWith } = useExits();
   const write = useRecordWriter();
   const outings = useRecords(outingsTable);
   const today = useToday();
@@ -30,10 +34,10 @@ export function useOutingPlanner(suggested: Suggestion) {
 
   const save = useAction(async () => {
     const id = outings.find((outing) => outing.placeId === place.id && outing.date === date)?.id ?? system.newId();
-    const overIds = outings.filter((outing) => isOutingOver(outing, today)).map((outing) => outing.id);
+    const overIds = outings.filter((outing) => isOutingOver(outing, addDays(today, -PAST_KEPT_DAYS))).map((outing) => outing.id);
     await write(remove(outingsTable, ...overIds), put(outingsTable, { id, placeId: place.id, date }));
     requestReminders();
-    router.replace(`/outings/${id}`);
+    replaceWith(`/outings/${id}`);
   });
 
   return { places, place, choosePlace, week, date, chooseDate, save };

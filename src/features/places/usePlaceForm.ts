@@ -5,8 +5,8 @@ import { districtKeyOf } from '@/shared/domain/district';
 import type { Place } from '@/shared/domain/place';
 import { usePlaces } from '@/shared/queries/places';
 import { useServices } from '@/shared/services/services';
-import { goBack } from '@/shared/ui/goBack';
 import { useAction } from '@/shared/ui/useAction';
+import { useExits } from '@/shared/ui/useExits';
 
 import { draftOf, nameProblem, PLACES_MAX, tidyName, type PlaceDraft } from './placeDraft';
 import { usePlaceWriter } from './usePlaceWriter';
@@ -14,6 +14,7 @@ import { usePlaceWriter } from './usePlaceWriter';
 /** With no id, the form adds a place. */
 export function usePlaceForm(id: string | undefined) {
   const { t } = useTranslation();
+  const { goBack } = useExits();
   const { system } = useServices();
   const { savePlace, deletePlace } = usePlaceWriter();
   const [home, ...saved] = usePlaces();
@@ -34,7 +35,7 @@ export function usePlaceForm(id: string | undefined) {
 
   useEffect(() => {
     if (stage === 'done') goBack();
-  }, [stage]);
+  }, [stage, goBack]);
 
   function save() {
     const { name, habitat, point } = draft;

@@ -2,11 +2,12 @@ import { useTranslation } from 'react-i18next';
 
 import { PlacePicker } from '@/shared/map/PlacePicker';
 import { setHome, useHome } from '@/shared/queries/home';
-import { goBack } from '@/shared/ui/goBack';
 import { Screen } from '@/shared/ui/Screen';
+import { useExits } from '@/shared/ui/useExits';
 
 export function MoveHomeScreen() {
   const { t } = useTranslation();
+  const { goBack } = useExits();
   const home = useHome();
 
   return (

@@ -8,11 +8,11 @@ import { useNow } from '@/shared/state/clock';
 import { useSettings, type Settings } from '@/shared/state/settings';
 import { bitesTable } from '@/shared/storage/bites';
 import { checklistTable } from '@/shared/storage/checklist';
-import { outingsTable } from '@/shared/storage/outings';
 import { pinsTable } from '@/shared/storage/pins';
 import { remindersTable } from '@/shared/storage/reminders';
 
 import { useHome } from './home';
+import { usePlannedOutings } from './places';
 import { put, useRecords, useRecordWriter } from './records';
 import { useWeather } from './weather';
 
@@ -28,7 +28,7 @@ function usePlan(now: Date): ReminderPlan {
   // Deferred, so that a save among thousands of records is painted before they are planned again.
   const pins = useDeferredValue(useRecords(pinsTable));
   const bites = useDeferredValue(useRecords(bitesTable));
-  const outings = useRecords(outingsTable);
+  const outings = usePlannedOutings();
 
   return useMemo(
     () => planReminders({ weekly, afterRainEnabled, larvaEnabled, homeDays: weather?.daily ?? [], pins, bites, outings, now }),

@@ -1,6 +1,6 @@
 import type { Place } from '@/shared/domain/place';
 
-import type { Table } from './table';
+import type { Statement, Table } from './table';
 
 export const placesTable: Table<Place> = {
   name: 'places',
@@ -13,3 +13,8 @@ export const placesTable: Table<Place> = {
     params: [id, name, lat, lon, habitat, districtKey],
   }),
 };
+
+/** Does nothing to a place that has since been moved or deleted. */
+export function setDistrictOf({ id, lat, lon }: Place, districtKey: string): Statement {
+  return { sql: 'UPDATE places SET districtKey = ? WHERE id = ? AND lat = ? AND lon = ?', params: [districtKey, id, lat, lon] };
+}

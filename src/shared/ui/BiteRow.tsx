@@ -25,7 +25,7 @@ export function BiteRow({ bite }: Props) {
   const facts = [t(`bites.exposure.${bite.exposure}`), bite.bodySite].filter(Boolean);
 
   return (
-    <Touchable onPress={() => router.push(`/bites/${bite.id}`)} style={rowShape}>
+    <Touchable onPress={() => router.navigate(`/bites/${bite.id}`)} style={rowShape}>
       <Stack gap="xs" fill>
         <Row wrap justify="space-between" style={{ rowGap: 0 }}>
           <Text variant="subheading">{bite.person ?? t('bites.me')}</Text>

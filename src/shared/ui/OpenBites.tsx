@@ -22,7 +22,7 @@ export const OpenBites = memo(function OpenBites() {
       {open.slice(0, MOST_SHOWN).map((bite) => (
         <BiteRow key={bite.id} bite={bite} />
       ))}
-      <LinkRow icon="journal-outline" label={t('bites.title')} help={more} onPress={() => router.push('/bites')} />
+      <LinkRow icon="journal-outline" label={t('bites.title')} help={more} onPress={() => router.navigate('/bites')} />
     </Card>
   );
 });

@@ -6,11 +6,11 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { space } from '@/shared/theme/tokens';
 import { useTheme } from '@/shared/theme/useTheme';
 
-import { goBack } from './goBack';
 import { IconButton } from './IconButton';
 import { PageBody, type PageBodyProps } from './PageBody';
 import { Row, Stack } from './Stack';
 import { Text } from './Text';
+import { useExits } from './useExits';
 
 type Props = PageBodyProps & {
   /** With a title comes the header and its back button. */
@@ -22,8 +22,9 @@ type Props = PageBodyProps & {
 };
 
 /** The frame of every screen outside the tabs. */
-export function Screen({ title, onBack = goBack, headerEnd, footer, ...body }: Props) {
+export function Screen({ title, onBack, headerEnd, footer, ...body }: Props) {
   const { t } = useTranslation();
+  const { goBack } = useExits();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
 
@@ -32,7 +33,7 @@ export function Screen({ title, onBack = goBack, headerEnd, footer, ...body }: P
       <Stack fill gap="none" style={{ paddingTop: insets.top, paddingBottom: insets.bottom }}>
         {title !== undefined && (
           <Row gap="md" style={{ paddingHorizontal: space.lg, paddingVertical: space.sm }}>
-            <IconButton raised icon="arrow-back" label={t('common.action.back')} onPress={onBack} />
+            <IconButton raised icon="arrow-back" label={t('common.action.back')} onPress={onBack ?? goBack} />
             <Text role="heading" variant="heading" style={{ flex: 1 }}>
               {title}
             </Text>

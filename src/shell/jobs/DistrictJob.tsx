@@ -4,11 +4,20 @@ import { districtKeyOf } from '@/shared/domain/district';
 import { HOME_ID, type Place } from '@/shared/domain/place';
 import { useDistrictLookup } from '@/shared/queries/location';
 import { usePlaces } from '@/shared/queries/places';
-import { put, useRecordWriter } from '@/shared/queries/records';
+import { useRecordWriter, type Change } from '@/shared/queries/records';
 import { runInBackground } from '@/shared/state/background';
 import { useOnline } from '@/shared/state/online';
 import { updateSettings } from '@/shared/state/settings';
-import { placesTable } from '@/shared/storage/places';
+import { placesTable, setDistrictOf } from '@/shared/storage/places';
+
+/** Not a `put`, which would undo a deletion or an edit that is being saved at this moment. */
+function nameDistrict(place: Place, districtKey: string): Change {
+  return {
+    table: placesTable.name,
+    statements: [setDistrictOf(place, districtKey)],
+    applyTo: (places) => places.map((each) => (each === place ? { ...place, districtKey } : each)),
+  };
+}
 
 function DistrictLookup({ place }: { place: Place }) {
   const lookUpDistrict = useDistrictLookup();
@@ -18,7 +27,7 @@ function DistrictLookup({ place }: { place: Place }) {
     // The place may be moved, edited or deleted while the geocoder is thinking.
     let wanted = true;
     const keep = (districtKey: string) =>
-      place.id === HOME_ID ? updateSettings({ districtKey }) : write(put(placesTable, { ...place, districtKey }));
+      place.id === HOME_ID ? updateSettings({ districtKey }) : write(nameDistrict(place, districtKey));
 
     lookUpDistrict(place)
       .then(async (found) => {

@@ -7,5 +7,7 @@ type Props = { biteId: string };
 
 export function SummaryButton({ biteId }: Props) {
   const { t } = useTranslation();
-  return <Button icon="document-text-outline" label={t('bites.summary.title')} onPress={() => router.push(`/bites/${biteId}/summary`)} />;
+  return (
+    <Button icon="document-text-outline" label={t('bites.summary.title')} onPress={() => router.navigate(`/bites/${biteId}/summary`)} />
+  );
 }

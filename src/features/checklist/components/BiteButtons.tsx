@@ -12,8 +12,8 @@ export const BiteButtons = memo(function BiteButtons() {
 
   return (
     <Row wrap>
-      <Button icon="add" label={t('bites.log')} style={share} onPress={() => router.push('/bites/new')} />
-      <Button variant="secondary" icon="journal-outline" label={t('bites.title')} style={share} onPress={() => router.push('/bites')} />
+      <Button icon="add" label={t('bites.log')} style={share} onPress={() => router.navigate('/bites/new')} />
+      <Button variant="secondary" icon="journal-outline" label={t('bites.title')} style={share} onPress={() => router.navigate('/bites')} />
     </Row>
   );
 });
