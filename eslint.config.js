@@ -42,6 +42,7 @@ const notInHermes = "Hermes, the phone's engine, lacks it.";
 const missingMethods = ['toSorted', 'groupBy'];
 const missingIntl = ['RelativeTimeFormat', 'Segmenter', 'ListFormat', 'DisplayNames', 'Locale'];
 const phoneSyntax = [
+  { selector: 'JSXText[value=/^ +$/]', message: 'On a phone, even a space is an error outside Text.' },
   { selector: 'Literal[regex.flags=/v/]', message: notInHermes },
   { selector: "Property[key.name='signDisplay']", message: notInHermes },
   {

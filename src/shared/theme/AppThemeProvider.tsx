@@ -48,7 +48,7 @@ export function AppThemeProvider({ children }: PropsWithChildren) {
   return (
     <ThemeContext value={theme}>
       <StatusBar style={dark ? 'light' : 'dark'} />
-      <PaperProvider theme={paper}>{children} </PaperProvider>
+      <PaperProvider theme={paper}>{children}</PaperProvider>
     </ThemeContext>
   );
 }
