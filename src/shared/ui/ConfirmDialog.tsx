@@ -42,7 +42,8 @@ function OpenDialog({ title, body, confirmLabel, cancelLabel, destructive, busy,
         dismissable={!busy}
         onDismiss={onCancel}
         overlayAccessibilityLabel={t('common.action.close')}
-        contentContainerStyle={{ margin: space.xl, maxHeight: '90%', borderRadius: radius.lg }}
+        // On iOS Paper splits this over two nested views, where a `maxHeight` below 100% would cut the last button off.
+        contentContainerStyle={{ margin: space.xl, flexShrink: 1, maxHeight: '100%', borderRadius: radius.lg }}
       >
         <ScrollView>
           <Card role="dialog" aria-modal aria-label={title} style={{ padding: space.xl }}>

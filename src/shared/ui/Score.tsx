@@ -74,7 +74,8 @@ function Cell({ result: { score, level }, figure, estimated }: ShapeProps) {
     <Stack align="center" gap="xs">
       <Text variant="title">{figure}</Text>
       <Row style={[bar, { alignSelf: 'stretch', backgroundColor: tint(colors.muted) }]}>
-        <Stack style={[bar, { width: `${score}%`, backgroundColor: colors.tone[level].fill }]} />
+        {/* Out of the flow, or Yoga takes the share from the whole strip and makes the cell that wide. */}
+        <Stack style={[bar, { position: 'absolute', start: 0, width: `${score}%`, backgroundColor: colors.tone[level].fill }]} />
       </Row>
       <Stack align="center" gap="none">
         <LevelWord level={level} />
