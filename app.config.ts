@@ -5,6 +5,7 @@ import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
 import type { ConfigContext, ExpoConfig } from 'expo/config';
+import { withEntitlementsPlist } from 'expo/config-plugins';
 
 import { LOCALES, type Locale } from '@stillgrass/contract/locales';
 
@@ -19,7 +20,7 @@ export default function appConfig({ projectRoot, config }: ConfigContext): ExpoC
     JSON.parse(readFileSync(path.join(projectRoot, 'src/shared/i18n/locales', locale, 'permissions.json'), 'utf8'));
   const reasons = reasonsIn('en');
 
-  return {
+  return withoutPush({
     name: 'Stillgrass',
     slug: 'stillgrass',
     scheme: 'stillgrass',
@@ -66,7 +67,15 @@ export default function appConfig({ projectRoot, config }: ConfigContext): ExpoC
       ],
       ['expo-audio', { microphonePermission: reasons.microphone, enableBackgroundPlayback: false }],
     ],
-  };
+  });
+}
+
+/** expo-notifications always claims Apple's push entitlement. Our reminders are local, and a free Apple account can't sign with it. */
+function withoutPush(config: ExpoConfig): ExpoConfig {
+  return withEntitlementsPlist(config, (entitled) => {
+    delete entitled.modResults['aps-environment'];
+    return entitled;
+  });
 }
 
 function iosLocale(locale: Locale) {

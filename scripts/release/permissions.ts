@@ -22,11 +22,12 @@ const INTENDED = {
 };
 
 const elements = z.array(z.object({ $: z.record(z.string(), z.string()) }));
+const plist = z.record(z.string(), z.unknown());
 const introspectionSchema = z.object({
   _internal: z.object({
     modResults: z.object({
       android: z.object({ manifest: z.object({ manifest: z.object({ 'uses-permission': elements, application: elements }) }) }),
-      ios: z.object({ infoPlist: z.record(z.string(), z.unknown()) }),
+      ios: z.object({ infoPlist: plist, entitlements: plist }),
     }),
   }),
 });
@@ -41,6 +42,7 @@ export function findPermissionFaults(introspection: unknown, libraryManifests: s
     ...declared.map(({ $ }) => $['android:name']),
     ...libraryManifests.flatMap((xml) => [...xml.matchAll(/<uses-permission[^>]*?android:name="([^"]+)"/g)].map(([, name]) => name)),
     ...Object.keys(ios.infoPlist).filter((key) => key.endsWith('UsageDescription') || key === 'UIBackgroundModes'),
+    ...Object.keys(ios.entitlements),
   ].filter((name): name is string => !blocked.includes(name));
 
   return [

@@ -26,7 +26,10 @@ test('a permission too many, a permission too few and Android backup are each a 
     'uses-permission': [{ $: { 'android:name': 'android.permission.SYSTEM_ALERT_WINDOW', 'tools:node': 'remove' } }],
     application: [{ $: { 'android:allowBackup': 'true' } }],
   };
-  const modResults = { android: { manifest: { manifest } }, ios: { infoPlist: { UIBackgroundModes: ['audio'] } } };
+  const modResults = {
+    android: { manifest: { manifest } },
+    ios: { infoPlist: { UIBackgroundModes: ['audio'] }, entitlements: { 'aps-environment': 'development' } },
+  };
   const faults = findPermissionFaults({ _internal: { modResults } }, [
     '<uses-permission\n android:name="android.permission.READ_CONTACTS" />',
   ]);
@@ -34,6 +37,7 @@ test('a permission too many, a permission too few and Android backup are each a 
   expect(faults.filter((fault) => !fault.includes('is missing'))).toEqual([
     'android.permission.READ_CONTACTS is asked for but not intended',
     'UIBackgroundModes is asked for but not intended',
+    'aps-environment is asked for but not intended',
     'Android backup is on',
   ]);
   expect(faults).toContain('NSMicrophoneUsageDescription is missing, and needed for Listen');
