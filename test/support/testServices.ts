@@ -53,7 +53,12 @@ export async function createTestServices() {
     },
     community: createMemoryCommunityApi(),
     openSqlite: jest.fn(async () => sqlite),
-    locator: { isAllowed: jest.fn(async () => true), askPermission: jest.fn(async () => true), findPosition: jest.fn(async () => HOME) },
+    locator: {
+      isSwitchedOn: jest.fn(async () => true),
+      isAllowed: jest.fn(async () => true),
+      askPermission: jest.fn(async () => true),
+      findPosition: jest.fn(async () => HOME),
+    },
     geocoder: { findLocality: jest.fn(async () => ({ name: 'Accra', countryCode: 'GH' })), search: jest.fn(async () => []) },
     notifier: createFakeNotifier(),
     photos: createFakePhotos(),

@@ -55,6 +55,11 @@ export function useMapScreen() {
 
   const startPin = ({ lat, lon }: Point) => setDraft({ mode, kind: PIN_KINDS[mode][0], notes: '', lat, lon });
 
+  function startPinHere(point: Point) {
+    showHere(point);
+    startPin(point);
+  }
+
   function openMarker(_point: Point, id: string | null) {
     if (id) router.navigate(sightings.some((post) => post.id === id) ? `/posts/${id}` : `/pins/${id}`);
   }
@@ -65,10 +70,7 @@ export function useMapScreen() {
     scene: { camera, markers, ring, onCamera: moveCamera, onTap: openMarker, onLongPress: startPin },
     showHome,
     recentre: useWhereIStand(showHere),
-    pinHere: useWhereIStand((point) => {
-      showHere(point);
-      startPin(point);
-    }),
+    pinHere: useWhereIStand(startPinHere, { exact: true }),
     pinCentre: () => startPin(camera),
     draft,
     closeDraft: () => setDraft(null),

@@ -5,24 +5,37 @@ import { useServices } from '@/shared/services/services';
 import { updateSettings, useSettings } from '@/shared/state/settings';
 import { roundPoint, type Point } from '@stillgrass/contract/point';
 
-export type LocateFailure = 'refused' | 'noFix';
+export type LocateFailure = 'off' | 'refused' | 'noFix' | 'rough';
 export type LocateResult = { point: Point; failure?: never } | { point: null; failure: LocateFailure };
 
-/** Finds where the user stands. With `ask: false`, or after one refusal, the system's question is not shown. */
-export function useLocate(): (options?: { ask: boolean }) => Promise<LocateResult> {
+export type LocateOptions = {
+  /** False keeps the system's questions away. So does one refusal. */
+  ask?: boolean;
+  /** A rough fix is then a failure. */
+  exact?: boolean;
+};
+
+/** Finds where the user stands. */
+export function useLocate(): (options?: LocateOptions) => Promise<LocateResult> {
   const { locator } = useServices();
 
   return useCallback(
-    async ({ ask } = { ask: true }) => {
+    async ({ ask = true, exact = false } = {}) => {
       let allowed = await locator.isAllowed();
-      if (!allowed && ask && !useSettings.getState().locationRefused) {
+      const mayAsk = ask && (allowed || !useSettings.getState().locationRefused);
+      // First, since with the switch off iOS reports a refusal that the user never gave.
+      if (!(await locator.isSwitchedOn({ ask: mayAsk }))) return { point: null, failure: 'off' };
+
+      if (!allowed && mayAsk) {
         allowed = await locator.askPermission();
         await updateSettings({ locationRefused: !allowed });
       }
       if (!allowed) return { point: null, failure: 'refused' };
 
-      const point = await locator.findPosition();
-      return point ? { point } : { point: null, failure: 'noFix' };
+      const fix = await locator.findPosition();
+      if (!fix) return { point: null, failure: 'noFix' };
+      const { isRough, ...point } = fix;
+      return exact && isRough ? { point: null, failure: 'rough' } : { point };
     },
     [locator],
   );

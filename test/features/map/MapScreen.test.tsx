@@ -155,3 +155,21 @@ test('a link to a deleted pin leads back to the map, whose credit opens outside 
 
   expect(system.openLink).toHaveBeenCalledWith('https://www.openstreetmap.org/copyright');
 });
+
+test('location that is switched off is no refusal, and an approximate position places no pin', async () => {
+  const services = await createTestServices();
+  services.locator.isAllowed.mockResolvedValue(false);
+  services.locator.isSwitchedOn.mockResolvedValue(false);
+  services.locator.askPermission.mockResolvedValue(false);
+  await openMap([], { services });
+
+  await press('Pin where I stand');
+  expect(await screen.findByText('Location is turned off on this phone.')).toBeOnTheScreen();
+
+  services.locator.isSwitchedOn.mockResolvedValue(true);
+  services.locator.askPermission.mockResolvedValue(true);
+  services.locator.findPosition.mockResolvedValue({ ...HOME, isRough: true });
+  await press('Pin where I stand');
+  expect(await screen.findByText(/only approximate/)).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Save' })).toBeNull();
+});
