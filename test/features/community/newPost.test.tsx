@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Image } from 'react-native';
 
 import { renderApp } from '@test/support/renderApp';
 import { createTestServices } from '@test/support/testServices';
@@ -35,6 +36,15 @@ it('shares the district but no point unless asked to', async () => {
 
   expect(app.community.stored()).toMatchObject([{ caption: 'Larvae in a tyre', districtKey: 'accra-gh', lat: null, lon: null }]);
   expect(await app.photos.list()).toEqual([]);
+});
+
+it('shows the chosen photo in the shape that its loading reports', async () => {
+  await openForm();
+  await fillForm();
+  const photo = await waitFor(() => screen.UNSAFE_getByType(Image));
+  await act(async () => fireEvent(photo, 'load', { nativeEvent: { source: { width: 960, height: 1280 } } }));
+
+  expect(screen.getByRole('img', { name: /photo/i })).toHaveStyle({ aspectRatio: 0.75 });
 });
 
 it('warns while the point is at home, and posts the moved point, rounded', async () => {

@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Image, StyleSheet, type ViewStyle } from 'react-native';
+import { Image, StyleSheet, type ImageLoadEvent, type ViewStyle } from 'react-native';
 
 import { useServices } from '@/shared/services/services';
 import { useOnline } from '@/shared/state/online';
@@ -24,9 +24,15 @@ function Photo({ uri, style, uncropped }: Props & { uri: string | null }) {
 
   // The browser's Image starts loading again whenever a handler changes.
   const fail = useCallback(() => setFailed(true), []);
-  const measure = useCallback(() => {
-    if (uri && uncropped) Image.getSize(uri, (width, height) => setAspectRatio(width / height));
-  }, [uri, uncropped]);
+  const measure = useCallback(
+    ({ nativeEvent: { source } }: ImageLoadEvent) => {
+      if (!uri || !uncropped) return;
+      // Android's `getSize` fails on a `data:` address, and only a browser leaves the size out of the event.
+      if (source) setAspectRatio(source.width / source.height);
+      else Image.getSize(uri, (width, height) => setAspectRatio(width / height));
+    },
+    [uri, uncropped],
+  );
 
   return (
     <Stack
