@@ -1,6 +1,7 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Platform, type ViewProps } from 'react-native';
 
 import { radius, space, tint } from '@/shared/theme/tokens';
 import { useTheme } from '@/shared/theme/useTheme';
@@ -17,6 +18,9 @@ const TABS = [
   { route: 'guide', label: 'guide', icon: 'book' },
 ] as const;
 
+/** On iOS `tablist` and `tab` give VoiceOver no trait. `tabbar` does, and Android throws on it. */
+const BAR_ROLE = Platform.select<ViewProps>({ ios: { accessibilityRole: 'tabbar', collapsable: false }, default: { role: 'tablist' } });
+
 type TabProps = (typeof TABS)[number] & { selected: boolean; onOpen(route: string): void };
 
 /** Tabs share the width by the length of their words, so that a long one in any language fits a narrow phone. */
@@ -25,7 +29,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const bar = { paddingBottom: insets.bottom, borderTopWidth: 1, borderTopColor: colors.border, backgroundColor: colors.card };
 
   return (
-    <Row role="tablist" gap="none" align="stretch" style={bar}>
+    <Row {...BAR_ROLE} gap="none" align="stretch" style={bar}>
       {TABS.map((tab) => (
         <Tab key={tab.route} {...tab} selected={state.routes[state.index]?.name === tab.route} onOpen={navigation.navigate} />
       ))}

@@ -34,7 +34,8 @@ function OpenSheet({ title, onClose, dirty, footer, children }: Omit<Props, 'vis
   const insets = useSafeAreaInsets();
   const { width } = useSafeAreaFrame();
   const [asking, setAsking] = useState(false);
-  const requestClose = () => (dirty ? setAsking(true) : onClose());
+  // Android's back button reaches only the modal, so a second press has to withdraw the question from here.
+  const requestClose = () => (dirty ? setAsking(!asking) : onClose());
   const panel = {
     borderTopStartRadius: radius.lg,
     borderTopEndRadius: radius.lg,

@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { TextInputProps } from 'react-native';
+import { useWindowDimensions, type TextInputProps } from 'react-native';
 import { TextInput } from 'react-native-paper';
 
 import { withoutBrokenCharacters } from '@/shared/domain/typedText';
-import { radius, space } from '@/shared/theme/tokens';
+import { radius, space, textSizes } from '@/shared/theme/tokens';
 import { useTheme } from '@/shared/theme/useTheme';
 import { countCharacters } from '@stillgrass/contract/limits';
 
@@ -30,8 +30,11 @@ const LONGEST_TAKEN = 10_000;
 /** The label stands above the field, since Paper's floating one does not mirror. */
 export function TextField({ label, limit, error, onChangeText, ...input }: Props) {
   const { t } = useTranslation();
-  const { colors, direction, textStyle } = useTheme();
+  const { colors, direction, textStyle, textScale } = useTheme();
   const { fontFamily, fontSize, lineHeight = 0 } = textStyle('body');
+  // Paper fixes the field's height, so the phone's own text size has to be allowed for here.
+  const maxFontScale = textSizes.largest / textScale;
+  const fontScale = Math.min(useWindowDimensions().fontScale, maxFontScale);
   const [turnedAway, setTurnedAway] = useState(0);
   const used = countCharacters(input.value);
   const excess = Math.max(used, turnedAway) - (limit ?? LONGEST_TAKEN);
@@ -57,12 +60,13 @@ export function TextField({ label, limit, error, onChangeText, ...input }: Props
       <TextInput
         mode="outlined"
         accessibilityLabel={label}
+        maxFontSizeMultiplier={maxFontScale}
         error={Boolean(problem)}
         outlineStyle={{ borderRadius: radius.md }}
         style={{ fontSize, textAlign: direction === 'rtl' ? 'right' : 'left', backgroundColor: colors.card }}
         contentStyle={{
           fontFamily,
-          minHeight: lineHeight * (input.multiline ? 3 : 1) + space.xxl,
+          minHeight: lineHeight * fontScale * (input.multiline ? 3 : 1) + space.xxl,
           paddingTop: space.md,
           paddingBottom: space.md,
         }}
