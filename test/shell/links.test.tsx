@@ -3,10 +3,7 @@ import { getLinkingURL } from 'expo-linking';
 
 import { renderApp } from '@test/support/renderApp';
 
-function openByLink(path) {
-  getLinkingURL.mockReturnValue(`stillgrass://${path}`);
-  return renderApp();
-}
+afterEach(() => getLinkingURL.mockReturnValue(null));
 
 async function expectOnlyTabsOn(name) {
   await screen.findByRole('tab', { name, selected: true });
@@ -14,7 +11,8 @@ async function expectOnlyTabsOn(name) {
 }
 
 test('a reminder tapped on a screen that a link opened returns to the tabs beneath it', async () => {
-  const { notifier } = await openByLink('first-aid/tick');
+  getLinkingURL.mockReturnValue('stillgrass://first-aid/tick');
+  const { notifier } = await renderApp();
   await screen.findByRole('button', { name: 'Back' });
   await act(async () => notifier.tap({ type: 'weekly' }));
   await expectOnlyTabsOn('Checklist');
@@ -24,12 +22,12 @@ test('a reminder tapped on a screen that a link opened returns to the tabs benea
 });
 
 test('a link to an unknown genus ends on the guide', async () => {
-  await openByLink('guide/dragon');
+  await renderApp({ path: '/guide/dragon' });
   await expectOnlyTabsOn('Guide');
 });
 
 test('a link to no page leads back to Today', async () => {
-  await openByLink('no/such/page');
+  await renderApp({ path: '/no/such/page' });
   await userEvent.press(await screen.findByRole('button', { name: 'Back to Today' }));
   await expectOnlyTabsOn('Today');
 });
