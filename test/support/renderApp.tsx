@@ -23,6 +23,8 @@ type Options = {
   settings?: Partial<Settings> | null;
   /** Saved before the app starts, as in `[put(pinsTable, pin)]`. */
   records?: Change[];
+  /** Further entries of AsyncStorage, as raw text. */
+  storage?: Record<string, string>;
   services?: TestServices;
 };
 
@@ -35,10 +37,11 @@ async function launch(services: TestServices, path?: string) {
 }
 
 /** Starts the whole app on a new phone. `restart` closes it and opens it again on the same one. */
-export async function renderApp({ path, settings = {}, records = [], services }: Options = {}) {
+export async function renderApp({ path, settings = {}, records = [], storage = {}, services }: Options = {}) {
   const phone = services ?? (await createTestServices());
   await (await openDatabase(phone.sqlite)).write(records.flatMap(({ statements }) => statements));
   await AsyncStorage.clear();
+  await AsyncStorage.multiSet(Object.entries(storage));
   if (settings) {
     const state = {
       deviceId: randomUUID(),
