@@ -113,6 +113,14 @@ describe('pasted text', () => {
     expect(screen.queryByText(/too long/)).toBeNull();
   });
 
+  test('that looks like a placeholder stays text inside a sentence', async () => {
+    const name = '$t(common.home) {{name}} $& <b>';
+    await startApp({ path: '/places/forest', records: [put(placesTable, { ...FOREST, name })] });
+    await tap('Delete place');
+
+    expect(screen.getByText(name, { exact: false })).toHaveTextContent(/^Delete/);
+  });
+
   test('that shows nothing is no name for a place or a person', async () => {
     await startApp();
     await fillPlace({ ...FOREST, name: ' \u200b\u200f\u3000' });

@@ -12,6 +12,8 @@ import { FOREST, OUTING, savedKeys, startApp } from './support/phone';
 import { fillBite, fillPin, fillPost, open, tap } from './support/user';
 
 controlForeground();
+// Each write of a save costs two launches.
+jest.setTimeout(180_000);
 
 /** Lets so many writes through, to any store or to the server. The later ones never happen and never end. */
 function dieAfter(writes, { sqlite, notifier, photos, community }) {

@@ -14,7 +14,7 @@ import { ACCRA, aDevice, aPostIn } from '@test/support/posts';
 import { HOME } from '@test/support/testServices';
 
 import { FOREST, OUTING, scoresShown, startApp } from './support/phone';
-import { open, openTab, tap, wait } from './support/user';
+import { fillBite, open, openTab, tap, wait } from './support/user';
 
 const comeBackAfter = controlForeground();
 const moveClock = (days) => comeBackAfter(days * DAY_MS).then(() => wait());
@@ -68,6 +68,16 @@ describe('once a clock that was a month ahead is put right', () => {
     expect(screen.getByText('Overdue')).toBeOnTheScreen();
     await tap('Emptied/checked');
     expect(app.reminders('larva').map(({ id }) => id)).toEqual(['larva:2027-06-15', 'larva:2027-06-17']);
+  });
+
+  test('a bite that was logged meanwhile reminds from the next morning', async () => {
+    const app = await startApp();
+    await moveClock(30);
+    await fillBite('');
+    await tap('Save');
+    await moveClock(-30);
+
+    expect(app.reminders('symptom')[0].id).toBe('symptom:2027-06-11:9');
   });
 
   test('an outing that seemed over when another was planned is still there', async () => {

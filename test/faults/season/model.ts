@@ -79,6 +79,7 @@ export function expectedReminders({ places, isOn, pins, bites, outings, weather 
   const homeWeather = weather.get(places[0].town);
   const isWet = isOn['Check after rain'] && homeWeather?.precipMm * 24 >= 5;
   const timesOf = (pin) => (pin.startedAt < now + DAY ? pin.times : pin.times.map(() => phoneTime(phoneDay(now), 0, 0)));
+  const dayZeroOf = ({ day }) => (day > phoneDay(now) + DAY ? phoneDay(now) - DAY : day);
   const counts = pins.filter((pin) => isOn['Larva countdown'] && pin.status === 'active').flatMap(timesOf);
   const nextNines = [0, ...days(7)].map((day) => phoneTime(phoneDay(now), day, 9)).filter((time) => time > now);
 
@@ -86,7 +87,7 @@ export function expectedReminders({ places, isOn, pins, bites, outings, weather 
     weekly: isOn['Weekly inspection'] ? [nextNines.find((time) => new Date(time).getDay() === 6)] : [],
     after_rain: isWet ? days(23).map((day) => phoneTime(utcMidnight(homeWeather.fetchedAt), day - 14, 8)) : [],
     larva: counts.filter((time) => !counts.some((other) => other < time && phoneDay(other) === phoneDay(time))),
-    symptom: bites.flatMap((bite) => (bite.closed ? [] : days(30).map((day) => phoneTime(bite.day, day, 9)))),
+    symptom: bites.flatMap((bite) => (bite.closed ? [] : days(30).map((day) => phoneTime(dayZeroOf(bite), day, 9)))),
     body_check: outings.flatMap(({ day }) => [phoneTime(day, 0, 19), phoneTime(day, 1, 8)]),
   };
 

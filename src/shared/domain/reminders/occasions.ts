@@ -49,8 +49,10 @@ export function larvaReminders(pins: readonly Pin[]): Reminder[] {
 export function symptomReminders(bites: readonly TickBite[], today: CalendarDate): Reminder[] {
   const watched = new Map<CalendarDate, string[]>();
   for (const bite of bites.filter((each) => !each.closed && lastWatchDay(each) >= today)) {
+    // A bite lies in the past whatever a wrong clock says, so its reminders must not wait for its date. A flight explains one day.
+    const start = bite.bittenAt > addDays(today, 1) ? addDays(today, -1) : bite.bittenAt;
     for (let day = 1; day <= WATCH_DAYS; day += 1) {
-      const date = addDays(bite.bittenAt, day);
+      const date = addDays(start, day);
       if (date >= today) watched.set(date, [...(watched.get(date) ?? []), bite.id]);
     }
   }

@@ -1,4 +1,4 @@
-import type { TickBite } from '@/shared/domain/bite';
+import { currentDayOf, type TickBite } from '@/shared/domain/bite';
 import { symptomsOn } from '@/shared/domain/biteSymptoms';
 import { DAY_MS, phoneDateAt } from '@/shared/domain/calendar';
 import { larvaReminderAt, withBelievableCount } from '@/shared/domain/larva';
@@ -61,7 +61,7 @@ function whatIsLeftOf(reminder: Reminder, { pins, bites, now }: PlanInput): Remi
     case 'larva':
       return about(pins.filter((pin) => (larvaReminderAt(pin)?.getTime() ?? Infinity) <= now.getTime()));
     case 'symptom':
-      return about(bites.filter((bite) => reminder.refIds.includes(bite.id) && !symptomsOn(bite, phoneDateAt(now))));
+      return about(bites.filter((bite) => reminder.refIds.includes(bite.id) && !symptomsOn(bite, currentDayOf(bite, phoneDateAt(now)))));
     case 'after_rain':
       return now.getTime() - reminder.fireAt.getTime() < AFTER_RAIN_DUE_MS ? reminder : null;
     case 'weekly':
