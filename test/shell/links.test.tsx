@@ -1,5 +1,6 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
 import { getLinkingURL } from 'expo-linking';
+import { router } from 'expo-router';
 
 import { renderApp } from '@test/support/renderApp';
 
@@ -7,7 +8,7 @@ afterEach(() => getLinkingURL.mockReturnValue(null));
 
 async function expectOnlyTabsOn(name) {
   await screen.findByRole('tab', { name, selected: true });
-  expect(screen.getAllByRole('tab', { name, includeHiddenElements: true })).toHaveLength(1);
+  expect(router.canDismiss()).toBe(false);
 }
 
 test('a reminder tapped on a screen that a link opened returns to the tabs beneath it', async () => {
