@@ -7,5 +7,5 @@ import type { ServerConfig } from '@stillgrass/contract/config';
 /** Undefined until the server has answered once. */
 export function useServerConfig(): ServerConfig | undefined {
   const { config } = useServices();
-  return useQuery({ queryKey: ['config'], queryFn: () => config.fetchConfig(), staleTime: 3 * HOUR_MS, meta: { saved: true } }).data;
+  return useQuery({ queryKey: ['config'], queryFn: () => config.fetchConfig(), staleTime: 12 * HOUR_MS, meta: { saved: true } }).data;
 }

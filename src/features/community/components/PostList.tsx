@@ -26,7 +26,7 @@ export function PostList({ unsent, posts, ...list }: Props) {
           'syncState' in item ? <UnsentCard post={item} /> : <PostCard post={item} isOwn={ownIds.has(item.id)} onOptions={setChosen} />
         }
         // Each drawn row downloads a thumbnail, so few are drawn beyond the screen.
-        initialNumToRender={3}
+        initialNumToRender={2}
         windowSize={5}
         contentContainerStyle={pageContent}
         {...list}
