@@ -4,10 +4,10 @@ import path from 'node:path';
 export const PREVIEW_DIR = path.resolve('dev/dist');
 
 /** Builds the preview as for a release. With no server address built in, it talks to whichever server serves it. */
-export function exportPreview() {
+export function exportPreview(project = 'dev') {
   const { EXPO_PUBLIC_API_URL, EXPO_PUBLIC_SAMPLE_WEATHER, ...env } = process.env;
-  execFileSync('npx', ['expo', 'export', '--platform', 'web', '--output-dir', PREVIEW_DIR], {
-    cwd: 'dev',
+  execFileSync('npx', ['expo', 'export', '--platform', 'web'], {
+    cwd: project,
     env: { ...env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_NO_DOTENV: '1' },
     stdio: ['ignore', 'ignore', 'inherit'],
   });
