@@ -48,7 +48,8 @@ function weatherScore(mode, habitat, { fetchedAt, tempC, rhPct, precipMm }, now)
   return 100 * warmth * clamp(rhPct / 80, 0.3, 1) * rain * (tempC >= 18 ? 1 : 0.4) * FACTOR_AT_HOUR[new Date(now).getUTCHours()];
 }
 
-function scoreAt({ town, habitat }, { mode, pins, posts, blocked, weather }, now) {
+/** One score, or none where there is no weather for the hour. */
+export function scoreAt({ town, habitat }, { mode, pins, posts, blocked, weather }, now) {
   const base = weather.has(town) ? weatherScore(mode, habitat, weather.get(town), now) : null;
   if (base === null) return [];
 

@@ -1,14 +1,19 @@
 import { controlForeground } from '@test/support/foreground';
 import { inTimeZone } from '@test/support/timeZone';
 
+import { FAULT_MOVES } from './faultMoves';
 import { DAY, expectedReminders, expectedScores, FACTOR_AT_HOUR, HOUR, settleOutbox } from './model';
-import { MOVES } from './moves';
+import { POST_MOVES } from './postMoves';
+import { RECORD_MOVES } from './recordMoves';
 import { createWorld, TOWNS } from './world';
 import { savedKeys, scoresShown, startApp } from '../support/phone';
 import { openTab, wait } from '../support/user';
 
+/** Each move is done to the app and to the model. `on` gives what it can be done to just now. */
+const MOVES = { ...RECORD_MOVES, ...POST_MOVES, ...FAULT_MOVES };
+
 const SEEDS = (process.env.WALK_SEEDS ?? '1').split(',');
-const VISITS = 11;
+const VISITS = 12;
 const MOVES_PER_VISIT = 4;
 const MINUTE = 60_000;
 
@@ -74,11 +79,12 @@ async function walk(seed) {
   const played = [];
   let hand = [];
 
-  /** Moves are dealt like cards, so that even a short walk tries them all. */
+  /** Moves are dealt like cards, untried ones first, so that even a short walk tries them all. */
   function draw() {
     const playable = () => hand.filter(({ on }) => on(model, world).length > 0);
     if (playable().length === 0) hand = [...hand, ...deck];
-    return hand.splice(hand.indexOf(pick(playable())), 1)[0];
+    const untried = playable().filter(({ name }) => !played.includes(name));
+    return hand.splice(hand.indexOf(pick(untried.length > 0 ? untried : playable())), 1)[0];
   }
 
   for (let visit = 0; visit < VISITS; visit++) {
