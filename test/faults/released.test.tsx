@@ -77,7 +77,8 @@ describe('what version 1.0.0 stored', () => {
           'Bleeding',
         ],
         '/bites/27fdb479-f70e-4e3f-acc0-9d7aa9ef5ac8': ['Contact with livestock blood', 'Reopen'],
-        '/posts/mine': ['Köpeğin kulağında', 'Sent', '<b>マダニ</b>', 'daily limit', 'گھاس میں چیچڑ', 'Pending'],
+        '/posts/8d06da62-824c-4399-8cd1-6c3619ec1a3e': ['Köpeğin kulağında', 'Sent', 'On the map'],
+        '/posts/mine': ['<b>マダニ</b>', 'daily limit', 'گھاس میں چیچڑ', 'Pending'],
         '/settings/blocked': ['Купите таблетки'],
       };
       for (const [path, texts] of Object.entries(pages)) {
