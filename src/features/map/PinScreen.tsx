@@ -6,12 +6,12 @@ import { BulletList } from '@/shared/ui/BulletList';
 import { Button } from '@/shared/ui/Button';
 import { Card } from '@/shared/ui/Card';
 import { EmptyState } from '@/shared/ui/EmptyState';
-import { goBack } from '@/shared/ui/goBack';
 import { IconButton } from '@/shared/ui/IconButton';
 import { Screen } from '@/shared/ui/Screen';
 import { Stack } from '@/shared/ui/Stack';
 import { Text } from '@/shared/ui/Text';
 import { useAction } from '@/shared/ui/useAction';
+import { useExits } from '@/shared/ui/useExits';
 
 import { PinSheet } from './components/PinSheet';
 import { PositionCard } from './components/PositionCard';
@@ -21,6 +21,7 @@ import { usePinScreen } from './usePinScreen';
 
 export function PinScreen({ id }: { id: string }) {
   const { t } = useTranslation();
+  const { goBack } = useExits();
   const detail = usePinScreen(id);
   const [isEditing, setEditing] = useState(false);
   const { run } = useAction((change: () => Promise<void>) => change());
@@ -43,9 +44,9 @@ export function PinScreen({ id }: { id: string }) {
       headerEnd={<IconButton raised icon="pencil" label={t('common.action.edit')} onPress={() => setEditing(true)} />}
       footer={
         isActive ? (
-          <Button icon="checkmark" label={t(`map.${pin.mode}.check`)} onPress={() => run(() => writer.check(pin))} />
+          <Button label={t(`map.${pin.mode}.check`)} onPress={() => run(() => writer.check(pin))} />
         ) : (
-          <Button icon="refresh" label={t('map.pin.reopen')} onPress={() => run(() => writer.reopen(pin))} />
+          <Button label={t('map.pin.reopen')} onPress={() => run(() => writer.reopen(pin))} />
         )
       }
     >

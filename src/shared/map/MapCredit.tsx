@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { useFormat } from '@/shared/i18n/useFormat';
 import { useServices } from '@/shared/services/services';
 import { radius, space } from '@/shared/theme/tokens';
 import { useTheme } from '@/shared/theme/useTheme';
@@ -10,6 +11,7 @@ const LICENCE_URL = 'https://www.openstreetmap.org/copyright';
 
 export function MapCredit() {
   const { t } = useTranslation();
+  const format = useFormat();
   const { colors } = useTheme();
   const { system } = useServices();
 
@@ -20,7 +22,7 @@ export function MapCredit() {
       style={{ alignSelf: 'flex-start', justifyContent: 'flex-end', maxWidth: '100%', padding: space.sm }}
     >
       <Text variant="caption" muted style={{ paddingHorizontal: space.sm, borderRadius: radius.sm, backgroundColor: colors.card }}>
-        {t('picker.credit')}
+        {format.isolate(t('picker.credit'))}
       </Text>
     </Touchable>
   );

@@ -19,10 +19,12 @@ const tile = {
   maxWidth: '100%',
   alignItems: 'center',
   gap: space.xs,
-  padding: space.sm,
+  paddingVertical: space.sm,
+  paddingHorizontal: space.xs,
   borderWidth: 1,
   borderRadius: radius.md,
 } as const;
+const evenWidth = { minWidth: 80 };
 
 export function KindChoice({ mode, value, onChange }: Props) {
   const { t } = useTranslation();
@@ -44,7 +46,7 @@ export function KindChoice({ mode, value, onChange }: Props) {
               style={[tile, { backgroundColor, borderColor }]}
             >
               <KindGlyph kind={kind} size={28} color={ink} />
-              <Text color={ink} center>
+              <Text color={ink} center style={evenWidth}>
                 {t(`map.kind.${kind}`)}
               </Text>
             </Touchable>

@@ -14,7 +14,7 @@ export function NoPins({ mode }: { mode: Mode }) {
   const largeText = useLargeText();
 
   return (
-    <Row gap="md" style={{ paddingTop: space.lg, paddingBottom: space.xs }}>
+    <Row gap="md" style={{ paddingTop: space.lg, paddingBottom: space.md }}>
       {!largeText && (
         <Stack style={{ padding: space.sm, borderRadius: radius.round, backgroundColor: tint(accent) }}>
           <ModeGlyph mode={mode} size={32} color={accent} />

@@ -6,7 +6,6 @@ import type { Pin } from '@/shared/domain/pin';
 import { radius, space } from '@/shared/theme/tokens';
 import { useTheme } from '@/shared/theme/useTheme';
 import { Button } from '@/shared/ui/Button';
-import { Stack } from '@/shared/ui/Stack';
 import { useAction } from '@/shared/ui/useAction';
 import type { Mode } from '@stillgrass/contract/mode';
 
@@ -21,7 +20,7 @@ type Props = {
   isOpen: boolean;
   onOpenChange(isOpen: boolean): void;
   onCheck(...pins: Pin[]): Promise<void>;
-  /** Shown whether the list is open or not. */
+  /** Goes under the list, and stays when the list is closed. */
   children: ReactNode;
 };
 
@@ -46,12 +45,20 @@ export function PinDrawer({ mode, entries, isOpen, onOpenChange, onCheck, childr
         windowSize={5}
         contentContainerStyle={{ paddingHorizontal: space.lg }}
         ListHeaderComponent={
-          <Stack gap="sm" style={{ paddingBottom: space.md }}>
+          <>
             {entries.length === 0 && <NoPins mode={mode} />}
-            {due.length > 0 && <Button icon="checkmark" label={t('map.drawer.emptyAll')} busy={checkDue.busy} onPress={checkDue.run} />}
-            {children}
-          </Stack>
+            {due.length > 0 && (
+              <Button
+                icon="checkmark"
+                label={t('map.drawer.emptyAll')}
+                busy={checkDue.busy}
+                onPress={checkDue.run}
+                style={{ marginBottom: space.sm }}
+              />
+            )}
+          </>
         }
+        ListFooterComponent={<View style={{ paddingTop: isOpen ? space.sm : 0, paddingBottom: space.md }}>{children}</View>}
       />
     </View>
   );

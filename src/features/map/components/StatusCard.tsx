@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { phoneDateAt } from '@/shared/domain/calendar';
 import { useFormat } from '@/shared/i18n/useFormat';
-import { radius, space } from '@/shared/theme/tokens';
+import { radius, space, tint } from '@/shared/theme/tokens';
 import { useTheme } from '@/shared/theme/useTheme';
 import { Card } from '@/shared/ui/Card';
 import { ProgressArc } from '@/shared/ui/ProgressArc';
@@ -21,13 +21,18 @@ export function StatusCard({ entry, reminderAt }: Props) {
   const { colors } = useTheme();
   const { pin, countdown } = entry;
   const { fill, ink } = colors.tone[entry.tone];
+  const glyph = <KindGlyph kind={pin.kind} size={48} color={ink} />;
 
   return (
-    <Card caption={countdown ? t('map.pin.countdown') : t(`map.${pin.mode}.title`)}>
+    <Card caption={countdown ? t('map.pin.countdown') : t(`map.${pin.mode}.title`)} aside={countdown && t('common.estimated')}>
       <Stack align="center">
-        <ProgressArc size={112} thickness={10} color={fill} fraction={countdown ? countdown.daysLeft / countdown.days : 0}>
-          <KindGlyph kind={pin.kind} size={48} color={ink} />
-        </ProgressArc>
+        {countdown ? (
+          <ProgressArc size={112} thickness={10} color={fill} fraction={countdown.daysLeft / countdown.days}>
+            {glyph}
+          </ProgressArc>
+        ) : (
+          <Stack style={{ padding: space.xl, borderRadius: radius.round, backgroundColor: tint(fill) }}>{glyph}</Stack>
+        )}
         <StatusBadge large entry={entry} />
         {countdown && (
           <Text muted center>

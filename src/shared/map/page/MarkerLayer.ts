@@ -38,8 +38,12 @@ export class MarkerLayer extends GridLayer {
   private spriteOf: SpriteSheet | undefined;
 
   constructor() {
-    super({ tileSize: TILE_PX, pane: 'markerPane', keepBuffer: 0, updateWhenIdle: false });
-    this.on('tileunload', ({ tile }) => this.tiles.delete(tile));
+    super({ tileSize: TILE_PX, pane: 'markerPane', keepBuffer: 0, updateWhenIdle: false, updateWhenZooming: false });
+    this.on('tileunload', ({ tile }) => {
+      this.tiles.delete(tile);
+      // iOS caps the memory of all canvases together, and is slow to free one that still has a size.
+      tile.width = 0;
+    });
   }
 
   setSprites(spriteOf: SpriteSheet): void {
