@@ -3,7 +3,9 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { DAY_MS } from '@/shared/domain/calendar';
 import { put } from '@/shared/queries/records';
 import { pinsTable } from '@/shared/storage/pins';
+import { cellOf } from '@stillgrass/contract/point';
 import { aPin } from '@test/support/pins';
+import { aDevice, aPostIn } from '@test/support/posts';
 import { renderApp } from '@test/support/renderApp';
 import { createTestServices, HOME } from '@test/support/testServices';
 
@@ -138,6 +140,20 @@ test('a tapped pin can be edited without restarting its count, resolved, reopene
   await press('Undo');
   await screen.findByText('1 pin');
   expect(await stored()).toMatchObject([{ id: 'pot', kind: 'pond', status: 'active' }]);
+});
+
+test('only a post with a point is on the map, and a tap opens it', async () => {
+  const services = await createTestServices();
+  const scope = { district: 'accra-gh', cell: cellOf(HOME), mode: 'mosquito' };
+  const located = aPostIn(scope, { ...HOME, caption: 'Swarm by the drain' });
+  await services.community.createPost(located, aDevice());
+  await services.community.createPost(aPostIn(scope), aDevice());
+  const { page, post } = await openMap([], { services });
+  await waitFor(() => expect([...page.markers.keys()]).toEqual(['home', located.id]));
+
+  await post({ type: 'tap', point: HOME, markerId: located.id });
+
+  expect(await screen.findByText('Swarm by the drain')).toBeOnTheScreen();
 });
 
 test('terrain has advice and no countdown', async () => {
