@@ -24,11 +24,16 @@ export function ProtectionCard({ done, total, canReset, onReset }: Props) {
   return (
     <Card>
       <Layout gap="lg" align="center">
-        <View accessible role="img" aria-label={t('checklist.score.spoken', { score, done, total })}>
-          <ProgressArc fraction={done / total} size={largeText ? 172 : 104} thickness={space.md} color={colors.accent}>
-            <Text variant="figure">{format.number(score)}</Text>
-          </ProgressArc>
-        </View>
+        <Stack gap="xs" align="center">
+          <View accessible role="img" aria-label={t('checklist.score.spoken', { score, done, total })}>
+            <ProgressArc fraction={done / total} size={largeText ? 172 : 104} thickness={space.md} color={colors.accent}>
+              <Text variant="figure">{format.number(score)}</Text>
+            </ProgressArc>
+          </View>
+          <Text variant="caption" muted>
+            {t('common.estimated')}
+          </Text>
+        </Stack>
         <Stack gap="xs" fill={!largeText} style={{ maxWidth: '100%' }}>
           <Text role="heading" aria-level={2} variant="heading" center={largeText}>
             {t('checklist.score.title')}
