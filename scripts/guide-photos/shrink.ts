@@ -1,6 +1,6 @@
 import sharp from 'sharp';
 
-export const MAX_PHOTO_BYTES = 80_000;
+const MAX_PHOTO_BYTES = 80_000;
 const SIDES = [960, 800, 640, 480, 360];
 const QUALITIES = [80, 65];
 

@@ -52,6 +52,7 @@ describe('a double tap', () => {
 });
 
 test.each([
+  ['/pins/pin-1', ['Delete']],
   ['/bites/bite-1', ['Delete', 'Delete']],
   ['/outings/new', ['Save outing']],
   ['/outings/trip', ['Cancel outing']],

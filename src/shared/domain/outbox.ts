@@ -2,7 +2,7 @@ import type { NewPost, Post } from '@stillgrass/contract/posts';
 import type { RefusalCode } from '@stillgrass/contract/refusal';
 
 /** The wait before each retry. */
-export const BACKOFF_MS = [3_000, 10_000, 30_000];
+const BACKOFF_MS = [3_000, 10_000, 30_000];
 
 export type Failure = RefusalCode | 'unreachable' | 'photo_lost';
 

@@ -44,7 +44,7 @@ export function remove<Item extends Identified>(table: Table<Item>, ...ids: stri
 }
 
 /** Saves all of the changes or none, and shows them only once they are saved. No table is read again. */
-export async function writeRecords(database: Database, queryClient: QueryClient, changes: Change[]): Promise<void> {
+async function writeRecords(database: Database, queryClient: QueryClient, changes: Change[]): Promise<void> {
   await database.write(changes.flatMap(({ statements }) => statements));
   for (const { table, applyTo } of changes) {
     queryClient.setQueryData<Identified[]>(recordsKey(table), (items) => items && applyTo(items));

@@ -1,6 +1,6 @@
 import { createFft } from './fft';
 
-export const FFT_SIZE = 2048;
+const FFT_SIZE = 2048;
 export const AVERAGED_FRAMES = 8;
 const HOP = FFT_SIZE / 2;
 const BINS = FFT_SIZE / 2;
