@@ -34,12 +34,7 @@ export function BiteScreen({ bite }: Props) {
     <Screen
       title={t(`bites.exposure.${bite.exposure}`)}
       headerEnd={
-        <IconButton
-          raised
-          icon="create-outline"
-          label={t('common.action.edit')}
-          onPress={() => router.navigate(`/bites/${bite.id}/edit`)}
-        />
+        <IconButton raised icon="pencil" label={t('common.action.edit')} onPress={() => router.navigate(`/bites/${bite.id}/edit`)} />
       }
       scrollRef={page}
     >

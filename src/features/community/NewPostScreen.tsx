@@ -29,7 +29,7 @@ function PostForm() {
 
   function submit() {
     const fault = form.submit();
-    if (fault) scroll.current?.scrollTo({ y: fault === 'photo' ? 0 : photoHeight.current });
+    if (fault) scroll.current?.scrollTo({ y: fault === 'photo' ? 0 : photoHeight.current, animated: false });
   }
 
   const footer = (

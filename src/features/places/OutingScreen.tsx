@@ -45,7 +45,7 @@ function OutingDetail({ outing }: { outing: PlannedOuting }) {
           onPress={() => router.navigate(`/outings/${outing.id}/body-check`)}
         />
       </Card>
-      <Button variant="danger" label={t('places.outing.cancel')} busy={cancel.busy} onPress={cancel.run} />
+      <Button variant="danger" icon="trash-outline" label={t('places.outing.cancel')} busy={cancel.busy} onPress={cancel.run} />
     </>
   );
 }

@@ -36,7 +36,7 @@ export function PlaceFormScreen({ id }: Props) {
   }
 
   function save() {
-    if (form.hasNameProblem) page.current?.scrollTo({ y: 0 });
+    if (form.hasNameProblem) page.current?.scrollTo({ y: 0, animated: false });
     form.save();
   }
 

@@ -45,7 +45,8 @@ function oncePerOptions<Options, Formatter>(make: (options: Options) => Formatte
 export function createFormat({ t, languageTag, direction, units, firstWeekday, uses24HourClock }: Conventions) {
   const numbers = oncePerOptions((maximumFractionDigits: number) => new Intl.NumberFormat(languageTag, { maximumFractionDigits }));
   // Records and calendars are Gregorian, also in regions whose default is not.
-  const dates = oncePerOptions((options: Intl.DateTimeFormatOptions) => new Intl.DateTimeFormat(`${languageTag}-u-ca-gregory`, options));
+  const gregorian = `${languageTag}${languageTag.includes('-u-') ? '' : '-u'}-ca-gregory`;
+  const dates = oncePerOptions((options: Intl.DateTimeFormatOptions) => new Intl.DateTimeFormat(gregorian, options));
   const hourCycle = uses24HourClock ? 'h23' : 'h12';
   const clock: Intl.DateTimeFormatOptions = { hour: 'numeric', minute: '2-digit', ...(uses24HourClock !== null && { hourCycle }) };
   const imperial = units === 'imperial';
@@ -82,9 +83,14 @@ export function createFormat({ t, languageTag, direction, units, firstWeekday, u
     /** 0 is Sunday. */
     weekday: (day: number, weekday: 'long' | 'short' | 'narrow' = 'long') => onCalendar(addDays(A_SUNDAY, day), { weekday }),
     /** A full hour of the day, from 0 to 23. */
-    hour: (hour: number) => onClock(new Date(hour * HOUR_MS), clock, 'UTC'),
+    hour: (hour: number) => isolate(onClock(new Date(hour * HOUR_MS), clock, 'UTC')),
     /** On the phone's clock, unless a place's zone is given. */
-    time: (at: Date, timeZone?: string) => onClock(at, clock, timeZone),
+    time: (at: Date, timeZone?: string) => isolate(onClock(at, clock, timeZone)),
+    /** A full hour in little room: "18:00", but "6 PM". */
+    axisHour(at: Date, timeZone: string) {
+      const time = onClock(at, clock, timeZone);
+      return isolate(/\p{L}/u.test(time) ? onClock(at, { ...clock, minute: undefined }, timeZone) : time);
+    },
     dateTime: (at: Date, timeZone?: string) => onClock(at, { ...DATE_STYLES.medium, ...clock }, timeZone),
     ago(at: Date, now: Date) {
       const elapsed = now.getTime() - at.getTime();

@@ -6,9 +6,11 @@ import type { Locale } from '@stillgrass/contract/locales';
 
 import { directionOf } from './languages';
 
-/** The app's language in the device's region, so that English in Britain writes 7 January and Arabic in Morocco writes 25. */
+/** The app's language in the device's region, so that English in Britain writes 7 January. */
 export function languageTagOf(locale: Locale, regionCode: string | null): string {
-  return regionCode ? `${locale}-${regionCode}` : locale;
+  const tag = regionCode ? `${locale}-${regionCode}` : locale;
+  // Arabic and Urdu strings are written with 0 to 9. Some regions' own digits would put two kinds in one sentence.
+  return directionOf(locale) === 'rtl' ? `${tag}-u-nu-latn` : tag;
 }
 
 export function useLanguage(): { locale: Locale; chooseLocale(locale: Locale): Promise<void> } {

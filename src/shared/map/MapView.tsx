@@ -42,8 +42,10 @@ export function MapView({ centreMark, height, style, children, ...scene }: Props
       </View>
       <View style={styles.buttons}>
         {children}
-        <IconButton raised icon="add" label={t('picker.zoomIn')} disabled={camera.zoom >= ZOOM.closest} onPress={() => zoomBy(1)} />
-        <IconButton raised icon="remove" label={t('picker.zoomOut')} disabled={camera.zoom <= ZOOM.world} onPress={() => zoomBy(-1)} />
+        <View style={styles.zoom}>
+          <IconButton raised icon="add" label={t('picker.zoomIn')} disabled={camera.zoom >= ZOOM.closest} onPress={() => zoomBy(1)} />
+          <IconButton raised icon="remove" label={t('picker.zoomOut')} disabled={camera.zoom <= ZOOM.world} onPress={() => zoomBy(-1)} />
+        </View>
       </View>
       <MapCredit />
     </View>
@@ -52,6 +54,7 @@ export function MapView({ centreMark, height, style, children, ...scene }: Props
 
 const styles = StyleSheet.create({
   full: { flex: 1 },
+  zoom: { gap: space.sm },
   inset: { borderWidth: 1, borderRadius: radius.md, overflow: 'hidden' },
   // On a short map the column wraps, so that no button is cut off.
   buttons: {

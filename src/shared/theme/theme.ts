@@ -13,6 +13,8 @@ export type Theme = {
   direction: Direction;
   /** The user's text size in the app: 1 is normal. */
   textScale: number;
+  /** Android passes over the soft hyphens in long German words unless this is on. */
+  hyphenation: 'normal' | 'none';
   textStyle(variant: TextVariant): TextStyle;
 };
 
@@ -48,5 +50,5 @@ export function createTheme(dark: boolean, locale: Locale, textSize: TextSize): 
     return StyleSheet.create({ text: { ...faces[font], fontSize, lineHeight, color: colors.text, writingDirection: direction } }).text;
   }
 
-  return { dark, colors, direction, textScale, textStyle: memoise(textStyle) };
+  return { dark, colors, direction, textScale, hyphenation: locale === 'de' ? 'normal' : 'none', textStyle: memoise(textStyle) };
 }

@@ -1,7 +1,7 @@
 import { ActivityIndicator, StyleSheet, type AccessibilityProps, type StyleProp, type ViewStyle } from 'react-native';
 
 import { radius, space, tint, type Palette } from '@/shared/theme/tokens';
-import { useTheme } from '@/shared/theme/useTheme';
+import { useLargeText, useTheme } from '@/shared/theme/useTheme';
 
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -41,6 +41,7 @@ const { shape } = StyleSheet.create({
 /** Paper's own Button cuts its label to one line and does not mirror its icon. This one wraps and mirrors. */
 export function Button({ label, variant = 'primary', icon, busy, disabled, style, ...rest }: Props) {
   const { ground, ink } = LOOKS[variant](useTheme().colors);
+  const largeText = useLargeText();
 
   return (
     <Touchable
@@ -49,7 +50,7 @@ export function Button({ label, variant = 'primary', icon, busy, disabled, style
       style={[shape, { backgroundColor: ground, opacity: disabled ? 0.45 : 1 }, style]}
       {...rest}
     >
-      {busy ? <ActivityIndicator aria-hidden color={ink} /> : icon && <Icon name={icon} color={ink} />}
+      {busy ? <ActivityIndicator aria-hidden color={ink} /> : icon && !largeText && <Icon name={icon} color={ink} />}
       <Text variant="bodyStrong" color={ink} center>
         {label}
       </Text>

@@ -45,7 +45,7 @@ function OpenDialog({ title, body, confirmLabel, cancelLabel, destructive, busy,
         // On iOS Paper splits this over two nested views, where a `maxHeight` below 100% would cut the last button off.
         contentContainerStyle={{ margin: space.xl, flexShrink: 1, maxHeight: '100%', borderRadius: radius.lg }}
       >
-        <ScrollView>
+        <ScrollView style={{ borderRadius: radius.lg }}>
           <Card role="dialog" aria-modal aria-label={title} style={{ padding: space.xl }}>
             <Text role="heading" aria-level={2} variant="heading">
               {title}

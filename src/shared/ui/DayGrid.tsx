@@ -1,10 +1,11 @@
 import { View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import type { CalendarDate } from '@/shared/domain/calendar';
 import { type DateRange, weeksOf } from '@/shared/domain/calendarGrid';
 import { useFormat } from '@/shared/i18n/useFormat';
 import { useToday } from '@/shared/state/clock';
-import { radius, space, tint, type Tone } from '@/shared/theme/tokens';
+import { radius, space, tint, TOUCH_TARGET, type Tone } from '@/shared/theme/tokens';
 import { useTheme } from '@/shared/theme/useTheme';
 
 import { Icon, type IconName } from './Icon';
@@ -22,12 +23,28 @@ type Props = {
   lookOf(date: CalendarDate): DayLook;
 };
 
-/** Days in weeks that start on the user's first weekday. It reaches into its parent's padding, to keep the days wide enough to tap. */
+const NARROWEST_WEEK = 7 * TOUCH_TARGET;
+
+/**
+ * Days in weeks that start on the user's first weekday. To keep them wide enough to tap it reaches into its card's padding,
+ * and on the narrowest phones it lies over the card's edges as a panel of its own.
+ */
 export function DayGrid({ label, range, value, onChange, lookOf }: Props) {
   const format = useFormat();
+  const { colors } = useTheme();
+  const room = useSafeAreaFrame().width - 2 * space.xl;
+  const panel = {
+    width: NARROWEST_WEEK + 2,
+    paddingVertical: space.sm,
+    borderWidth: 1,
+    borderRadius: radius.md,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+    boxShadow: `0 4px 12px ${colors.shadow}`,
+  };
 
   return (
-    <Stack role="radiogroup" aria-label={label} gap="none" style={{ marginHorizontal: -space.md }}>
+    <Stack role="radiogroup" aria-label={label} gap="none" style={[{ alignSelf: 'center', width: room }, room < NARROWEST_WEEK && panel]}>
       <Row aria-hidden gap="none" style={{ marginBottom: space.xs }}>
         {Array.from({ length: 7 }, (_, column) => (
           <Text key={column} variant="caption" muted center style={{ flex: 1 }}>
@@ -38,7 +55,7 @@ export function DayGrid({ label, range, value, onChange, lookOf }: Props) {
       {weeksOf(range, format.firstWeekday).map((week, row) => (
         <Row key={row} gap="none" align="stretch">
           {week.map((date, column) => (
-            <View key={column} style={{ flex: 1, padding: 1 }}>
+            <View key={column} style={{ flex: 1 }}>
               {date && <Day date={date} chosen={date === value} onPress={() => onChange(date)} {...lookOf(date)} />}
             </View>
           ))}
@@ -66,7 +83,7 @@ function Day({ date, chosen, onPress, label, disabled, icon, tone }: DayLook & {
       onPress={onPress}
       style={[
         { flexGrow: 1, alignItems: 'center', borderRadius: radius.sm, backgroundColor: ground },
-        isToday && { borderWidth: 1, borderColor: colors.accent },
+        { borderWidth: 1, borderColor: isToday ? colors.accent : colors.card },
       ]}
     >
       <Text variant={disabled ? 'body' : 'bodyStrong'} color={ink}>

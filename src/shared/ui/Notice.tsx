@@ -25,7 +25,7 @@ export function Notice({ text, title, tone = 'info', icon = 'information-circle'
       <Stack gap="xs" fill>
         {title !== undefined && <Text variant="bodyStrong">{title}</Text>}
         <Text>{text}</Text>
-        {children}
+        {children ? <Stack style={{ marginTop: space.xs }}>{children}</Stack> : null}
       </Stack>
     </Row>
   );

@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { radius, space } from '@/shared/theme/tokens';
@@ -33,6 +34,7 @@ function OpenSheet({ title, onClose, dirty, footer, children }: Omit<Props, 'vis
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const { width } = useSafeAreaFrame();
+  const reducedMotion = useReducedMotion();
   const [asking, setAsking] = useState(false);
   // Android's back button reaches only the modal, so a second press has to withdraw the question from here.
   const requestClose = () => (dirty ? setAsking(!asking) : onClose());
@@ -44,10 +46,22 @@ function OpenSheet({ title, onClose, dirty, footer, children }: Omit<Props, 'vis
   };
 
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent animationType="fade" aria-label={title} onRequestClose={requestClose}>
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType={reducedMotion ? 'none' : 'fade'}
+      aria-label={title}
+      onRequestClose={requestClose}
+    >
       <KeyboardAvoidingView behavior="padding" style={{ flex: 1, width, alignSelf: 'center', backgroundColor: colors.scrim }}>
         <DialogHost>
-          <Pressable accessible={false} tabIndex={-1} onPress={requestClose} style={{ flexGrow: 1, minHeight: insets.top + space.xxl }} />
+          <Pressable
+            accessible={false}
+            tabIndex={-1}
+            onPress={requestClose}
+            style={{ flexGrow: 1, minHeight: insets.top + space.xxl, outlineStyle: 'solid', outlineWidth: 0 }}
+          />
           <View style={[panel, { flexShrink: 1 }]}>
             <Row justify="space-between" style={{ padding: space.sm, paddingStart: space.lg }}>
               <Text role="heading" aria-level={2} variant="heading">

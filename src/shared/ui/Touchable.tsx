@@ -8,7 +8,7 @@ import { useTheme } from '@/shared/theme/useTheme';
 type Props = AccessibilityProps &
   Pick<ViewProps, 'onLayout'> & { onPress(): void; disabled?: boolean; style?: StyleProp<ViewStyle>; children: ReactNode };
 
-const styles = StyleSheet.create({ target: { minHeight: TOUCH_TARGET, justifyContent: 'center' } });
+const styles = StyleSheet.create({ target: { minWidth: TOUCH_TARGET, minHeight: TOUCH_TARGET, justifyContent: 'center' } });
 
 /** Whatever can be tapped: large enough for a thumb, and it shows the press. A button unless given another role. */
 export function Touchable({ role = 'button', onPress, style, children, ...rest }: Props) {

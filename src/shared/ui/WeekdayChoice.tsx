@@ -20,11 +20,14 @@ export function WeekdayChoice({ dates, value, onChange }: Props) {
   const { t } = useTranslation();
   const format = useFormat();
   const { colors } = useTheme();
-  const minWidth = Math.max(TOUCH_TARGET, Math.floor((useSafeAreaFrame().width - 2 * space.lg) / dates.length));
+  const room = useSafeAreaFrame().width - 2 * space.lg;
+  const minWidth = Math.max(TOUCH_TARGET, Math.floor(room / dates.length));
+  // On a narrow phone the week takes from both margins alike.
+  const marginHorizontal = (room - minWidth * dates.length) / 2;
 
   return (
     <Stack gap="sm">
-      <Strip role="radiogroup" aria-label={t('today.week.chooseDay')} gap="none">
+      <Strip role="radiogroup" aria-label={t('today.week.chooseDay')} gap="none" style={{ marginHorizontal }}>
         {dates.map((date) => {
           const chosen = date === value;
           return (

@@ -35,6 +35,8 @@ const REASONS = {
   report_limit: 'refused',
 } as const satisfies Record<Failure, string>;
 
+const grow = { flexGrow: 1 };
+
 export function UnsentCard({ post }: Props) {
   const { t } = useTranslation();
   const online = useOnline();
@@ -61,10 +63,12 @@ export function UnsentCard({ post }: Props) {
           </Text>
         </Stack>
       </Stack>
-      <Row wrap gap="none" justify="flex-end">
-        <Button variant="text" label={t('common.discard.confirm')} onPress={() => setDiscarding(true)} />
-        {canEdit && <Button variant="text" label={t('common.action.edit')} onPress={() => reopen.run(post)} />}
-        {reason && <Button variant="secondary" icon="refresh" label={t('community.outbox.retry')} onPress={() => retry.run(post)} />}
+      <Row wrap gap="none">
+        <Button variant="text" label={t('common.discard.confirm')} style={grow} onPress={() => setDiscarding(true)} />
+        {canEdit && <Button variant="text" label={t('common.action.edit')} style={grow} onPress={() => reopen.run(post)} />}
+        {reason && (
+          <Button variant="secondary" icon="refresh" label={t('community.outbox.retry')} style={grow} onPress={() => retry.run(post)} />
+        )}
       </Row>
       {discarding && <DeletePostDialog id={post.id} confirmLabel={t('common.discard.confirm')} onCancel={() => setDiscarding(false)} />}
     </Card>

@@ -63,7 +63,7 @@ export function CurveChart({ hours, marked, timeZone }: Props) {
         <Row gap="none" align="flex-start" style={{ paddingHorizontal: PLOT_INSET }}>
           {columns.map(({ from, share, isLabelled }) => (
             <Text key={from.getTime()} variant="caption" muted style={{ flex: share }}>
-              {isLabelled && format.time(from, timeZone)}
+              {isLabelled && format.axisHour(from, timeZone)}
             </Text>
           ))}
         </Row>
