@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { addDays, type CalendarDate } from '@/shared/domain/calendar';
 import { monthOf } from '@/shared/domain/calendarGrid';
 import { useFormat } from '@/shared/i18n/useFormat';
+import { space } from '@/shared/theme/tokens';
 
 import { DayGrid } from './DayGrid';
 import { IconButton } from './IconButton';
@@ -23,7 +24,7 @@ export function DayPicker({ value, onChange, min, max }: Props) {
 
   return (
     <Stack gap="xs">
-      <Row justify="space-between">
+      <Row justify="space-between" gap="none" style={{ marginHorizontal: -space.md }}>
         <IconButton icon="chevron-back" label={t('bites.calendar.previous')} {...turnTo(addDays(month.from, -1))} />
         <Text variant="subheading" center aria-live="polite">
           {title}

@@ -13,6 +13,8 @@ type Fixtures = {
   /** The server's settings, such as SAMPLE_WEATHER or WEATHER_URL. */
   serverEnv: Record<string, string>;
   samplePosts: boolean;
+  /** Stops the server's clock at this instant. */
+  serverTime: string | undefined;
   notificationPermission: PreviewPermission;
   /** The real server, on a PostgreSQL database of this flow's own. */
   server: Awaited<ReturnType<typeof startDevServer>>;
@@ -23,11 +25,13 @@ type Fixtures = {
 export const test = base.extend<Fixtures>({
   serverEnv: [{}, { option: true }],
   samplePosts: [false, { option: true }],
+  serverTime: [undefined, { option: true }],
   notificationPermission: ['granted', { option: true }],
 
-  async server({ serverEnv, samplePosts }, provide) {
+  async server({ serverEnv, samplePosts, serverTime }, provide) {
+    const now = () => new Date(serverTime ?? Date.now());
     const databaseName = `stillgrass_flow_${randomUUID().slice(0, 8)}`;
-    const server = await startDevServer({ databaseName, port: 0, staticDir: PREVIEW_DIR, samplePosts, env: serverEnv });
+    const server = await startDevServer({ databaseName, port: 0, staticDir: PREVIEW_DIR, samplePosts, env: serverEnv, now });
     await provide(server);
     await server.close();
     await dropDatabase(databaseName);

@@ -15,7 +15,8 @@ export function speakerOf(page: Page, locale: string) {
   /** Any value fills a placeholder, and a row's line of help may follow its label. */
   function nameOf(key: string) {
     if (!catalog[key]) throw new Error(`No string has the key ${key} in ${locale}`);
-    const fixedParts = catalog[key].split(/{{.*?}}/);
+    // Playwright leaves soft hyphens out of a name.
+    const fixedParts = catalog[key].replaceAll('\u00ad', '').split(/{{.*?}}/);
     return new RegExp(`^${fixedParts.map(escaped).join('.+').replace(/\s/g, '\\s')}(\\s|$)`);
   }
 
