@@ -46,7 +46,8 @@ export function createTheme(dark: boolean, locale: Locale, textSize: TextSize): 
     // Large type grows by as many points as body text does, so that a title still fits a narrow phone at 200%.
     // Tab labels keep their size, as the system's own do: five of them share one line.
     const fontSize = variant === 'tab' ? size : size + (textScale - 1) * Math.min(size, typeScale.body.size);
-    const lineHeight = Math.round((line * leading * fontSize) / size);
+    // The gauge holds only digits, and a taller line would push its glyph into the arc.
+    const lineHeight = Math.round((line * (variant === 'gauge' ? 1 : leading) * fontSize) / size);
     return StyleSheet.create({ text: { ...faces[font], fontSize, lineHeight, color: colors.text, writingDirection: direction } }).text;
   }
 
