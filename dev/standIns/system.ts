@@ -4,6 +4,11 @@ import { showToast } from '@/shared/state/toast';
 
 export const previewSystem: System = {
   ...deviceSystem,
+  // expo-localization reads the first weekday from a property that Chromium has replaced with this method, where Sunday is 7.
+  readRegionalSettings() {
+    const firstDay = new Intl.Locale(new Intl.DateTimeFormat().resolvedOptions().locale).getWeekInfo?.().firstDay ?? 1;
+    return { ...deviceSystem.readRegionalSettings(), firstWeekday: firstDay % 7 };
+  },
   // In Chromium, NetInfo listens for changes of connection type, which going offline does not always bring.
   watchConnection(listener) {
     const watching = new AbortController();

@@ -49,3 +49,13 @@ test('a second browser tab says why it waits, and starts once the first is close
   await first.close();
   await expect(gauge(page)).toBeVisible();
 });
+
+test.describe('in the United States', () => {
+  test.use({ locale: 'en-US' });
+
+  test('the week starts on Sunday', async ({ page }) => {
+    await openApp(page, '/settings/reminders');
+    await page.getByRole('button', { name: /^Day/ }).click();
+    await expect(page.getByRole('radio').first()).toHaveAccessibleName('Sunday');
+  });
+});
