@@ -104,7 +104,10 @@ test('the page reports a move by the arrow keys, and none for the app’s own or
   await page.clock.runFor(50);
   await send({ type: 'camera', camera: { ...CAMERA, zoom: 18 } });
   await page.clock.runFor(1000);
+  // The browser sends its resize event in real time, which the page's stopped clock does not wait for.
+  await page.evaluate(() => addEventListener('resize', () => (window.resizedTo = innerWidth)));
   await page.setViewportSize({ width: 333, height: 277 });
+  await expect.poll(() => page.evaluate(() => window.resizedTo)).toBe(333);
   await page.clock.runFor(1000);
   expect(await said('move')).toEqual([]);
 
