@@ -20,13 +20,19 @@ async function getPermission(): Promise<NotificationPermission> {
   return saved === 'granted' || saved === 'blocked' ? saved : 'askable';
 }
 
+/** As on a phone, a repeating notification goes by its weekday and hour, and any other is dropped once its time has passed. */
+function stillAhead(notifications: LocalNotification[], now: Date): LocalNotification[] {
+  return notifications
+    .map((each) => (each.repeat ? { ...each, fireAt: nextWeeklyTime(each.repeat, now).toISOString() } : each))
+    .filter(({ fireAt }) => new Date(fireAt) > now);
+}
+
 function deliverDue() {
   const now = new Date();
-  for (const due of readSchedule().filter(({ fireAt }) => new Date(fireAt) <= now)) {
-    const others = readSchedule().filter(({ id }) => id !== due.id);
-    saveSchedule(due.repeat ? [...others, { ...due, fireAt: nextWeeklyTime(due.repeat, now).toISOString() }] : others);
-    showNotificationCard(due, () => tapListeners.forEach((listener) => listener(due.subject)));
-  }
+  const schedule = readSchedule();
+  const due = schedule.filter(({ fireAt }) => new Date(fireAt) <= now);
+  if (due.length > 0) saveSchedule(stillAhead(schedule, now));
+  for (const each of due) showNotificationCard(each, () => tapListeners.forEach((listener) => listener(each.subject)));
 }
 
 setInterval(deliverDue, 1000);
@@ -45,7 +51,7 @@ export const previewNotifier: Notifier = {
   async replaceAll(notifications) {
     // A phone would have shown those that fell due while the page was closed.
     deliverDue();
-    saveSchedule(notifications);
+    saveSchedule(stillAhead(notifications, new Date()));
   },
 
   async cancelAll() {
