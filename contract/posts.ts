@@ -39,11 +39,21 @@ export const postSchema = z.object({
 });
 
 export const feedPageSchema = z.object({ posts: z.array(postSchema), nextCursor: z.string().nullable() });
+export const tallySchema = z.object({ count: z.int(), checksum: z.int() });
 
 export type NewPost = z.infer<typeof newPostSchema>;
 export type Post = z.infer<typeof postSchema>;
 export type FeedPage = z.infer<typeof feedPageSchema>;
-export type FeedRequest = { district: string; cell: string; mode: Mode; cursor?: string; limit?: number };
+export type Tally = z.infer<typeof tallySchema>;
+/** Names one feed. */
+export type FeedScope = { district: string; cell: string; mode: Mode };
+export type FeedRequest = FeedScope & { cursor?: string; limit?: number };
+export type TallyRequest = FeedScope & { since?: string };
+
+/** A few bytes that change when any of the posts comes or goes, so that a phone can check its copy without downloading it. */
+export function tallyOf(posts: Pick<Post, 'id'>[]): Tally {
+  return { count: posts.length, checksum: posts.reduce((sum, { id }) => sum + 1 + parseInt(id.slice(0, 8), 16), 0) };
+}
 
 /** A post's point has three decimals, about 100 m. */
 export function postPointOf(point: Point): Point {

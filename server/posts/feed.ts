@@ -2,13 +2,14 @@ import { gzipSync } from 'node:zlib';
 
 import { CompiledQuery } from 'kysely';
 
-import { cursorAfter, type FeedQuery } from './inputs';
+import { DISTRICT_REACH_CELLS, TALLY_POSTS_MAX } from '@stillgrass/contract/limits';
+import { tallyOf, type Tally } from '@stillgrass/contract/posts';
+
+import { cursorAfter, type FeedQuery, type TallyQuery } from './inputs';
 import { expiryLine, POST_JSON } from './rows';
 import { BoundedMap } from '../boundedMap';
 import type { ServerParts } from '../parts';
 
-/** Towns of one name that lie further apart than this have separate feeds. */
-const DISTRICT_REACH_CELLS = 10;
 const FROM_THE_TOP = { createdAt: 'infinity', id: '00000000-0000-0000-0000-000000000000' };
 const PAGES_KEPT = 500;
 /** SQL for what tells one state of a shown post from any other: only its report count ever changes. */
@@ -17,11 +18,16 @@ const POST_VERSION = 'concat(photo_id, report_count)';
 type Parts = Pick<ServerParts, 'db' | 'now'>;
 
 /** Selects from a page's posts and the one after them. `newest_posts` is in migrations/003-feed.ts. */
-export async function selectFromFeed<Row>({ db, now }: Parts, columns: string, query: FeedQuery): Promise<Row[]> {
-  const { district, cell, mode, cursor = FROM_THE_TOP, limit } = query;
-  const values = [mode, district, cell.row, cell.column, DISTRICT_REACH_CELLS, expiryLine(now()), cursor.createdAt, cursor.id, limit + 1];
+export async function selectFromFeed<Row>({ db, now }: Parts, columns: string, query: FeedQuery & TallyQuery): Promise<Row[]> {
+  const { district, cell, mode, cursor = FROM_THE_TOP, limit, since = 0 } = query;
+  const after = new Date(Math.max(expiryLine(now()).getTime(), since - 1));
+  const values = [mode, district, cell.row, cell.column, DISTRICT_REACH_CELLS, after, cursor.createdAt, cursor.id, limit + 1];
   const statement = CompiledQuery.raw(`select ${columns} from newest_posts($1, $2, $3, $4, $5, $6, $7, $8, $9)`, values);
   return (await db.executeQuery<Row>(statement)).rows;
+}
+
+export async function tallyFeed(parts: Parts, query: TallyQuery): Promise<Tally> {
+  return tallyOf(await selectFromFeed(parts, 'id', { ...query, limit: TALLY_POSTS_MAX - 1 }));
 }
 
 /**

@@ -23,10 +23,11 @@ export function cursorAfter(post: { createdAt: string; id: string }): string {
   return `${Date.parse(post.createdAt)}_${post.id}`;
 }
 
-export const feedQuerySchema = z.object({
-  district: storable(districtKeySchema),
-  cell: gridCellSchema,
-  mode: newPostSchema.shape.mode,
+const feedScopeSchema = z.object({ district: storable(districtKeySchema), cell: gridCellSchema, mode: newPostSchema.shape.mode });
+
+export const tallyQuerySchema = feedScopeSchema.extend({ since: z.iso.datetime().transform(Date.parse).optional() });
+
+export const feedQuerySchema = feedScopeSchema.extend({
   cursor: cursorSchema.optional(),
   limit: z.coerce.number().int().min(1).max(FEED_PAGE_MAX).default(FEED_PAGE),
 });
@@ -39,4 +40,5 @@ export const postParamsSchema = z.object({ id: idSchema });
 export const writeHeadersSchema = z.object({ [DEVICE_ID_HEADER]: idSchema });
 
 export type FeedQuery = z.infer<typeof feedQuerySchema>;
+export type TallyQuery = z.infer<typeof tallyQuerySchema>;
 export type Upload = z.infer<typeof uploadSchema>;

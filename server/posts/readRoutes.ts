@@ -3,8 +3,8 @@ import type { FastifyInstance } from 'fastify';
 import { sendGzippedJson } from '../http/gzip';
 import { parseInput, Refusal } from '../http/refusal';
 import type { ServerParts } from '../parts';
-import { createFeedReader } from './feed';
-import { feedQuerySchema, postParamsSchema } from './inputs';
+import { createFeedReader, tallyFeed } from './feed';
+import { feedQuerySchema, postParamsSchema, tallyQuerySchema } from './inputs';
 import { expiryLine } from './rows';
 import { PHOTO_SIZES } from '../photos/photoFolder';
 
@@ -15,6 +15,11 @@ export async function postReadRoutes(server: FastifyInstance, { db, photos, now 
     const page = await readFeed(parseInput(feedQuerySchema, request.query));
     reply.header('cache-control', 'no-store');
     return sendGzippedJson(request, reply, page);
+  });
+
+  server.get('/v1/posts/tally', (request, reply) => {
+    reply.header('cache-control', 'no-store');
+    return tallyFeed({ db, now }, parseInput(tallyQuerySchema, request.query));
   });
 
   for (const size of PHOTO_SIZES) {

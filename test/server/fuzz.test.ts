@@ -64,6 +64,13 @@ test('any value in a feed query is answered or refused', async () => {
   await expectNoFailure(fc.tuple(field, text), (server, [name, value]) => server.feed({ [name]: value }));
 });
 
+test('any instant in a tally query is answered or refused', async () => {
+  const instant = fc.date({ noInvalidDate: true }).map((date) => date.toISOString());
+  await expectNoFailure(fc.oneof(text, instant, fc.constant('9999-12-31T23:59:59Z')), (server, since) =>
+    server.get(`/v1/posts/tally?${new URLSearchParams({ district: 'izmir-tr', cell: '384:271', mode: 'tick', since })}`),
+  );
+});
+
 test('any position is answered or refused', async () => {
   const degrees = fc.oneof(text.map(encodeURIComponent), fc.double({ min: -180, max: 180 }));
   await expectNoFailure(fc.tuple(degrees, degrees), (server, [lat, lon]) => server.weather(lat, lon));

@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import type { FeedScope } from '@/shared/domain/sightings';
-import type { NewPost } from '@stillgrass/contract/posts';
+import type { FeedScope, NewPost } from '@stillgrass/contract/posts';
 
 import { TINY_PHOTO } from './fakes/photos';
 

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 
 import { requeuePost, type OwnPost } from '@/shared/domain/outbox';
 import { put, remove, useRecordWriter } from '@/shared/queries/records';
-import { refillSightings } from '@/shared/queries/sightings';
 import { useServices } from '@/shared/services/services';
 import { updateDraft } from '@/shared/state/draft';
 import { blockAuthorOf, hidePost, unblockAuthor, unhidePost } from '@/shared/state/moderation';
@@ -35,7 +34,8 @@ export function usePostActions() {
     },
     async block(post: Post) {
       await blockAuthorOf(post);
-      refillSightings(queryClient);
+      // A list that was full now has room for older posts.
+      queryClient.invalidateQueries({ queryKey: ['sightings'] });
       offerUndo(t('community.menu.block.done'), () => unblockAuthor(post.authorId));
     },
     /** Always tells the server, since the post may be on its way there at this moment. */

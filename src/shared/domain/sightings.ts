@@ -1,17 +1,11 @@
-import { FEED_DAYS } from '@stillgrass/contract/limits';
+import { DISTRICT_REACH_CELLS, FEED_DAYS } from '@stillgrass/contract/limits';
 import type { Mode } from '@stillgrass/contract/mode';
 import { cellOf } from '@stillgrass/contract/point';
-import type { FeedRequest, Post } from '@stillgrass/contract/posts';
+import type { FeedScope, Post } from '@stillgrass/contract/posts';
 
 import { DAY_MS } from './calendar';
 import type { OwnPost, PostContent } from './outbox';
 import type { Place } from './place';
-
-/** Towns of one name that lie further apart than this are different districts. */
-const DISTRICT_REACH_CELLS = 10;
-
-/** Names one feed. */
-export type FeedScope = Pick<FeedRequest, 'district' | 'cell' | 'mode'>;
 
 export type Moderation = { hiddenPostIds: string[]; blockedAuthors: { id: string }[] };
 

@@ -1,27 +1,16 @@
-import { FEED_PAGE_MAX } from '@stillgrass/contract/limits';
-import type { FeedPage, Post } from '@stillgrass/contract/posts';
+import { FEED_PAGE_MAX, TALLY_POSTS_MAX } from '@stillgrass/contract/limits';
+import { tallyOf, type FeedPage, type Post, type Tally } from '@stillgrass/contract/posts';
 
-import { HOUR_MS } from './calendar';
-import type { Listing } from './sightings';
-
-/** Covers the four posts that fill the score's +10. */
-const TOP_UP = 5;
 /** The newest visible posts that are kept for the map and for the feed offline. */
 const KEPT = FEED_PAGE_MAX;
-/** Bounds a refresh in a district that blocked authors have flooded. */
-const MAX_PAGES = 8;
-const PAGE_GROWTH = 4;
-/** Only a whole read notices that an older post was removed. A longer list waits longer for one, so each costs the same per day. */
-const WHOLE_READ_WAIT_PER_POST_MS = HOUR_MS / 2;
-
-/** A district's saved posts. */
-export type Sightings = Listing & { wholeReadAt: string };
+const FIRST_TOP_UP = 5;
+const TOP_UP_GROWTH = 4;
 
 type Sync = {
-  saved: Sightings | undefined;
+  saved: Post[];
   readPage(paging: { limit: number; cursor?: string }): Promise<FeedPage>;
+  readTally(since?: string): Promise<Tally>;
   isAllowed(post: Post): boolean;
-  now: Date;
 };
 
 /** Puts the server's newest posts in place of the saved list's head. Null if unknown posts may lie between the two. */
@@ -31,30 +20,28 @@ export function joinNewest(newest: FeedPage, saved: Post[]): Post[] | null {
   return seam < 0 ? null : [...newest.posts, ...saved.slice(seam + 1)];
 }
 
-/** Hidden and blocked posts take no visible post's place. As many of them are kept too, so that Undo and Unblock work offline. */
-function trim(posts: Post[], isAllowed: Sync['isAllowed']): Post[] {
-  const firstExtra = posts.filter(isAllowed)[KEPT];
-  const extraUnseen = new Set(posts.filter((post) => !isAllowed(post)).slice(KEPT));
-  return posts.slice(0, firstExtra && posts.indexOf(firstExtra)).filter((post) => !extraUnseen.has(post));
+/** The posts that the server tallied, which leaves out those that have expired. Null if it tallied others. */
+function confirmedBy(tally: Tally | undefined, posts: Post[] | null): Post[] | null {
+  const live = tally && posts?.slice(0, tally.count);
+  return live && tallyOf(live).checksum === tally.checksum ? live : null;
 }
 
-/** Brings the saved list up to date, usually with one small request. */
-export async function syncSightings({ saved, readPage, isAllowed, now }: Sync): Promise<Sightings> {
-  const askedAt = now.toISOString();
-  const isRecent = saved && Math.abs(now.getTime() - Date.parse(saved.wholeReadAt)) < saved.posts.length * WHOLE_READ_WAIT_PER_POST_MS;
-  const known = isRecent ? saved : undefined;
+/** Brings a district's saved posts up to date. It reads from the top only as far as the server's tally shows a change. */
+export async function syncSightings({ saved, readPage, readTally, isAllowed }: Sync): Promise<Post[]> {
+  // Hidden and blocked posts take no visible post's place. They are kept so that Undo and Unblock work offline.
+  const endOfFull = (posts: Post[]) => posts.slice(0, TALLY_POSTS_MAX).filter(isAllowed)[KEPT - 1] ?? posts[TALLY_POSTS_MAX - 1];
+  const tally = saved.length > 0 ? await readTally(endOfFull(saved)?.createdAt) : undefined;
 
+  let current = confirmedBy(tally, saved);
+  let paging: Parameters<Sync['readPage']>[0] = { limit: tally ? FIRST_TOP_UP : FEED_PAGE_MAX };
   const posts: Post[] = [];
-  let cursor: string | undefined;
-  for (let page = 0; page < MAX_PAGES; page++) {
-    const limit = known ? Math.min(TOP_UP * PAGE_GROWTH ** page, FEED_PAGE_MAX) : FEED_PAGE_MAX;
-    const { posts: older, nextCursor } = await readPage({ limit, cursor });
+  while (!current) {
+    const { posts: older, nextCursor } = await readPage(paging);
     posts.push(...older);
-
-    if (!nextCursor || posts.filter(isAllowed).length >= KEPT) break;
-    const joined = known && joinNewest({ posts, nextCursor }, known.posts);
-    if (joined) return { ...known, posts: trim(joined, isAllowed), askedAt };
-    cursor = nextCursor;
+    current = !nextCursor || endOfFull(posts) ? posts : confirmedBy(tally, joinNewest({ posts, nextCursor }, saved));
+    paging = { limit: Math.min(paging.limit * TOP_UP_GROWTH, FEED_PAGE_MAX), cursor: nextCursor ?? undefined };
   }
-  return { posts: trim(posts, isAllowed), askedAt, wholeReadAt: askedAt };
+
+  const end = endOfFull(current);
+  return end ? current.slice(0, current.indexOf(end) + 1) : current;
 }

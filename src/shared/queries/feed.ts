@@ -9,11 +9,11 @@ import {
 import { useEffect, useMemo } from 'react';
 
 import { MINUTE_MS } from '@/shared/domain/calendar';
-import type { FeedScope, Listing } from '@/shared/domain/sightings';
+import type { Listing } from '@/shared/domain/sightings';
 import { joinNewest } from '@/shared/domain/sightingsSync';
 import type { CommunityApi } from '@/shared/services/communityApi';
 import { useServices } from '@/shared/services/services';
-import type { FeedPage, Post } from '@stillgrass/contract/posts';
+import type { FeedPage, FeedScope, Post } from '@stillgrass/contract/posts';
 
 import { sightingsQuery, useVisiblePosts } from './sightings';
 
@@ -29,9 +29,10 @@ function feedQuery(community: CommunityApi, scope: FeedScope) {
   /** Keeps the score and the map in step with the top of the feed, usually at no further cost. */
   function shareWithSightings(client: QueryClient, newest: Page) {
     const { queryKey } = sightingsQuery(community, scope);
-    const saved = client.getQueryData(queryKey);
+    const { data: saved, dataUpdatedAt: updatedAt } = client.getQueryState(queryKey) ?? {};
     const posts = saved && joinNewest(newest, saved.posts);
-    if (posts) client.setQueryData(queryKey, { ...saved, posts, askedAt: newest.askedAt });
+    // The older posts are as unchecked as before, so the list keeps its age.
+    if (posts) client.setQueryData(queryKey, { posts, askedAt: newest.askedAt }, { updatedAt });
     else client.invalidateQueries({ queryKey }, { cancelRefetch: false });
   }
 

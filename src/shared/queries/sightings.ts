@@ -1,18 +1,17 @@
-import { queryOptions, useQuery, type QueryClient } from '@tanstack/react-query';
+import { queryOptions, useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
 import { MINUTE_MS } from '@/shared/domain/calendar';
 import type { Place } from '@/shared/domain/place';
-import { allowedBy, feedScopeOf, isExpired, withJustSent, type FeedScope, type Listing } from '@/shared/domain/sightings';
-import { syncSightings, type Sightings } from '@/shared/domain/sightingsSync';
+import { allowedBy, feedScopeOf, isExpired, withJustSent, type Listing } from '@/shared/domain/sightings';
+import { syncSightings } from '@/shared/domain/sightingsSync';
 import type { CommunityApi } from '@/shared/services/communityApi';
 import { useServices } from '@/shared/services/services';
 import { useNow } from '@/shared/state/clock';
 import { useModeration } from '@/shared/state/moderation';
 import { ownPostsTable } from '@/shared/storage/ownPosts';
-import { FEED_PAGE_MAX } from '@stillgrass/contract/limits';
 import type { Mode } from '@stillgrass/contract/mode';
-import type { Post } from '@stillgrass/contract/posts';
+import type { FeedScope, Post } from '@stillgrass/contract/posts';
 
 import { useRecords } from './records';
 
@@ -24,25 +23,18 @@ const LAUNCHED_AT = Date.now();
 export function sightingsQuery(community: CommunityApi, scope: FeedScope) {
   return queryOptions({
     queryKey: ['sightings', scope],
-    queryFn: ({ client, queryKey }) =>
-      syncSightings({
-        saved: client.getQueryData<Sightings>(queryKey),
+    queryFn: async ({ client, queryKey }): Promise<Listing> => ({
+      askedAt: new Date().toISOString(),
+      posts: await syncSightings({
+        saved: client.getQueryData<Listing>(queryKey)?.posts ?? [],
         readPage: (paging) => community.listPosts({ ...scope, ...paging }),
+        readTally: (since) => community.tallyPosts({ ...scope, since }),
         isAllowed: allowedBy(useModeration.getState()),
-        now: new Date(),
       }),
+    }),
     meta: { saved: true },
     staleTime: ({ state }) => (state.dataUpdatedAt < LAUNCHED_AT ? 0 : POSTS_FRESH_MS),
   });
-}
-
-/** After a block, a list that was cut short has room for older posts, which only a whole read reaches. */
-export function refillSightings(queryClient: QueryClient): void {
-  for (const [queryKey, saved] of queryClient.getQueriesData<Sightings>({ queryKey: ['sightings'] })) {
-    if (!saved || saved.posts.length < FEED_PAGE_MAX) continue;
-    queryClient.setQueryData<Sightings>(queryKey, { ...saved, wholeReadAt: new Date(0).toISOString() });
-    queryClient.invalidateQueries({ queryKey });
-  }
 }
 
 /** What the user may see of a listing. The array keeps its identity as the minutes pass, until a post expires. */

@@ -1,7 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 import sharp from 'sharp';
 
-import type { FeedScope } from '@/shared/domain/sightings';
+import type { FeedScope } from '@stillgrass/contract/posts';
 
 /** The home feed of `openApp`. */
 export const KOCHI: FeedScope = { district: 'kochi-in', cell: '99:762', mode: 'mosquito' };

@@ -5,6 +5,7 @@ import { DAY_MS } from '@/shared/domain/calendar';
 import { UnreachableError } from '@/shared/services/errors';
 import { dropDatabase } from '@dev/server/database';
 import { startDevServer } from '@dev/server/startDevServer';
+import { tallyOf } from '@stillgrass/contract/posts';
 import { createMemoryCommunityApi } from '@test/support/fakes/communityApi';
 import { aDevice, aPostIn } from '@test/support/posts';
 
@@ -60,6 +61,17 @@ describe.each([
 
     expect(first.posts).toEqual(posts.slice(0, 2));
     expect(await api.listPosts({ ...town, limit: 2, cursor: first.nextCursor })).toEqual({ posts: posts.slice(2), nextCursor: null });
+  });
+
+  it('tallies the posts that it lists, or those from an instant on', async () => {
+    const [oldest, middle, newest, removed] = [await post(), await post(), await post(), await post()];
+    await post({ mode: 'tick' });
+    await api.deletePost(removed.id, author);
+
+    expect(await api.tallyPosts(town)).toEqual(tallyOf([oldest, middle, newest]));
+    expect(await api.tallyPosts({ ...town, since: middle.createdAt })).toEqual(tallyOf([middle, newest]));
+    time += 31 * DAY_MS;
+    expect(await api.tallyPosts({ ...town, since: middle.createdAt })).toEqual({ count: 0, checksum: 0 });
   });
 
   it('stops listing a post after 30 days', async () => {

@@ -46,15 +46,13 @@ export async function createWorld(seed) {
   };
 
   const server = createMemoryCommunityApi(trueTime);
-  services.community = {
-    ...server,
-    async listPosts(request) {
-      const page = await server.listPosts({ ...request, cursor: undefined, limit: 200 });
-      const asked = model.posts.filter(({ town, mode }) => town.cell === request.cell && mode === request.mode);
-      for (const post of asked) post.listed = page.posts.some(({ caption }) => caption === post.text);
-      return server.listPosts(request);
-    },
+  const noting = (read) => async (request) => {
+    const page = await server.listPosts({ ...request, cursor: undefined, limit: 200 });
+    const asked = model.posts.filter(({ town, mode }) => town.cell === request.cell && mode === request.mode);
+    for (const post of asked) post.listed = page.posts.some(({ caption }) => caption === post.text);
+    return read(request);
   };
+  services.community = { ...server, listPosts: noting(server.listPosts), tallyPosts: noting(server.tallyPosts) };
 
   const { watchConnection, setOnline } = services.system;
   services.system.watchConnection = (listener) => watchConnection(() => listener(world.network !== 'offline'));

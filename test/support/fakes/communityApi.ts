@@ -4,7 +4,7 @@ import { belongsTo, isExpired } from '@/shared/domain/sightings';
 import type { CommunityApi } from '@/shared/services/communityApi';
 import { RefusedError, UnreachableError } from '@/shared/services/errors';
 import { FEED_PAGE, FEED_PAGE_MAX, REPORTS_TO_HIDE } from '@stillgrass/contract/limits';
-import { newPostSchema, postPointOf, type Post } from '@stillgrass/contract/posts';
+import { newPostSchema, postPointOf, tallyOf, type FeedScope, type Post } from '@stillgrass/contract/posts';
 import { isProfane } from '@stillgrass/contract/profanity/isProfane';
 import type { RefusalCode } from '@stillgrass/contract/refusal';
 
@@ -30,17 +30,20 @@ export function createMemoryCommunityApi(now = () => new Date()) {
   }
 
   const rowOf = (id: string) => rows.find(({ post }) => post.id === id);
+  const shownIn = (scope: FeedScope) =>
+    rows.filter(({ post, cell }) => belongsTo(scope, { ...post, cell }) && !post.hidden && !isExpired(post, now()));
 
   const api: CommunityApi = {
     listPosts: ({ cursor, limit = FEED_PAGE, ...scope }, signal) =>
       answer(signal, () => {
         if (limit > FEED_PAGE_MAX) throw new RefusedError('invalid_input');
-        const matches = rows
-          .filter(({ post, cell }) => belongsTo(scope, { ...post, cell }) && !post.hidden && !isExpired(post, now()))
-          .filter((row) => !cursor || row.serial < Number(cursor));
+        const matches = shownIn(scope).filter((row) => !cursor || row.serial < Number(cursor));
         const nextCursor = matches.length > limit ? String(matches[limit - 1].serial) : null;
         return { posts: matches.slice(0, limit).map(({ post }) => post), nextCursor };
       }),
+
+    tallyPosts: ({ since = '', ...scope }) =>
+      answer(undefined, () => tallyOf(shownIn(scope).flatMap(({ post }) => (post.createdAt >= since ? post : [])))),
 
     createPost: (input, { deviceId, signal }) =>
       answer(signal, () => {
