@@ -5,9 +5,9 @@ import { radius, space } from '@/shared/theme/tokens';
 import { useTheme } from '@/shared/theme/useTheme';
 
 import type { ChoiceProps } from './choice';
+import { RadioTile } from './RadioTile';
 import { Row } from './Stack';
 import { Text } from './Text';
-import { Touchable } from './Touchable';
 
 type Props<Value> = ChoiceProps<Value> & { drawGlyph?(value: Value, color: string): ReactNode };
 
@@ -31,24 +31,18 @@ export function Segmented<Value extends string | number>({ label, options, value
 
   return (
     <Row role="radiogroup" aria-label={label} wrap gap="none" align="stretch" style={track}>
-      {options.map((option) => {
-        const chosen = option.value === value;
-        const ink = chosen ? colors.onAccent : colors.muted;
-        return (
-          <Touchable
-            key={option.value}
-            role="radio"
-            aria-checked={chosen}
-            onPress={() => onChange(option.value)}
-            style={[segment, chosen && { backgroundColor: colors.accent }]}
-          >
-            {drawGlyph?.(option.value, ink)}
-            <Text variant="bodyStrong" color={ink} center>
-              {option.label}
-            </Text>
-          </Touchable>
-        );
-      })}
+      {options.map((option) => (
+        <RadioTile key={option.value} chosen={option.value === value} onPress={() => onChange(option.value)} style={segment}>
+          {(ink) => (
+            <>
+              {drawGlyph?.(option.value, ink)}
+              <Text variant="bodyStrong" color={ink} center>
+                {option.label}
+              </Text>
+            </>
+          )}
+        </RadioTile>
+      ))}
     </Row>
   );
 }

@@ -4,12 +4,11 @@ import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { weekdayOf, type CalendarDate } from '@/shared/domain/calendar';
 import { useFormat } from '@/shared/i18n/useFormat';
 import { radius, space, TOUCH_TARGET } from '@/shared/theme/tokens';
-import { useTheme } from '@/shared/theme/useTheme';
 
+import { RadioTile } from './RadioTile';
 import { Stack } from './Stack';
 import { Strip } from './Strip';
 import { Text } from './Text';
-import { Touchable } from './Touchable';
 
 type Props = { dates: CalendarDate[]; value: CalendarDate; onChange(date: CalendarDate): void };
 
@@ -19,7 +18,6 @@ const tile = { flexGrow: 1, alignItems: 'center', padding: space.xs, borderRadiu
 export function WeekdayChoice({ dates, value, onChange }: Props) {
   const { t } = useTranslation();
   const format = useFormat();
-  const { colors } = useTheme();
   const room = useSafeAreaFrame().width - 2 * space.lg;
   const minWidth = Math.max(TOUCH_TARGET, Math.floor(room / dates.length));
   // On a narrow phone the week takes from both margins alike.
@@ -28,26 +26,26 @@ export function WeekdayChoice({ dates, value, onChange }: Props) {
   return (
     <Stack gap="sm">
       <Strip role="radiogroup" aria-label={t('today.week.chooseDay')} gap="none" style={{ marginHorizontal }}>
-        {dates.map((date) => {
-          const chosen = date === value;
-          return (
-            <Touchable
-              key={date}
-              role="radio"
-              aria-label={format.date(date, 'long')}
-              aria-checked={chosen}
-              onPress={() => onChange(date)}
-              style={[tile, { minWidth }, chosen && { backgroundColor: colors.accent }]}
-            >
-              <Text variant="caption" color={chosen ? colors.onAccent : colors.muted}>
-                {format.weekday(weekdayOf(date), 'short')}
-              </Text>
-              <Text variant="subheading" color={chosen ? colors.onAccent : colors.text}>
-                {format.number(new Date(date).getUTCDate())}
-              </Text>
-            </Touchable>
-          );
-        })}
+        {dates.map((date) => (
+          <RadioTile
+            key={date}
+            aria-label={format.date(date, 'long')}
+            chosen={date === value}
+            onPress={() => onChange(date)}
+            style={[tile, { minWidth }]}
+          >
+            {(ink) => (
+              <>
+                <Text variant="caption" color={ink}>
+                  {format.weekday(weekdayOf(date), 'short')}
+                </Text>
+                <Text variant="subheading" color={date === value ? ink : undefined}>
+                  {format.number(new Date(date).getUTCDate())}
+                </Text>
+              </>
+            )}
+          </RadioTile>
+        ))}
       </Strip>
       <Text muted center>
         {format.date(value, 'long')}
