@@ -4,10 +4,10 @@ import { Icon } from './Icon';
 import { rowShape, RowText } from './RowText';
 import { Touchable } from './Touchable';
 
-type Props = { label: string; help?: string; checked: boolean; onChange(checked: boolean): void };
+type Props = { label: string; help?: string; checked: boolean; disabled?: boolean; onChange(checked: boolean): void };
 
 /** Paper's Checkbox draws nothing without an icon font of 1.3 MB. */
-export function CheckRow({ label, help, checked, onChange }: Props) {
+export function CheckRow({ label, help, checked, disabled, onChange }: Props) {
   const { colors } = useTheme();
 
   return (
@@ -16,8 +16,9 @@ export function CheckRow({ label, help, checked, onChange }: Props) {
       aria-label={label}
       accessibilityHint={help}
       aria-checked={checked}
+      disabled={disabled}
       onPress={() => onChange(!checked)}
-      style={rowShape}
+      style={[rowShape, disabled && { opacity: 0.45 }]}
     >
       <Icon name={checked ? 'checkbox' : 'square-outline'} size={26} color={checked ? colors.accent : colors.outline} />
       <RowText label={label} help={help} />

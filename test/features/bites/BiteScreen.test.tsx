@@ -5,7 +5,10 @@ import { addDays, phoneDateAt } from '@/shared/domain/calendar';
 import { put } from '@/shared/queries/records';
 import { bitesTable } from '@/shared/storage/bites';
 import { aBite } from '@test/support/bites';
+import { controlForeground } from '@test/support/foreground';
 import { renderApp } from '@test/support/renderApp';
+
+controlForeground();
 
 const WARNING = 'Go to the nearest health facility';
 const daysAgo = (days) => addDays(phoneDateAt(new Date()), -days);
@@ -38,6 +41,14 @@ describe('the watch', () => {
     await press('checkbox', 'Bleeding');
     expect(await screen.findByText('Get emergency care now')).toBeOnTheScreen();
     expect(await screen.findByText(/could not be saved/)).toBeOnTheScreen();
+  });
+
+  test('"No symptoms" cannot erase a symptom of the same day', async () => {
+    await openBite({ symptomLog: [{ date: daysAgo(0), symptoms: ['fever'] }] });
+    expect(await screen.findByRole('checkbox', { name: 'No symptoms' })).toBeDisabled();
+
+    await press('checkbox', 'Fever');
+    expect(await screen.findByRole('checkbox', { name: 'No symptoms', disabled: false })).toBeOnTheScreen();
   });
 
   test('a missed day is filled in from the calendar', async () => {

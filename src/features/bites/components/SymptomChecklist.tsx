@@ -56,7 +56,13 @@ export function SymptomChecklist({ bite, date, today, onChooseDate, onAnswer }: 
         ))}
       </Stack>
       <Divider />
-      <CheckRow label={t('bites.dayStatus.none')} checked={symptoms?.length === 0} onChange={(ticked) => onAnswer('none', ticked)} />
+      {/* Feeling better by evening must not erase the morning's fever. */}
+      <CheckRow
+        label={t('bites.dayStatus.none')}
+        checked={symptoms?.length === 0}
+        disabled={Boolean(symptoms?.length)}
+        onChange={(ticked) => onAnswer('none', ticked)}
+      />
     </Card>
   );
 }
