@@ -35,8 +35,9 @@ async function restore({ db }: Parts, postId: string): Promise<string> {
 
 function ban({ db, now }: Parts, authorId: string): Promise<string> {
   return db.transaction().execute(async (trx) => {
+    const post = await trx.selectFrom('posts').select('author_id').where('id', '=', authorId).executeTakeFirst();
     const { numUpdatedRows } = await trx.updateTable('posts').set({ hidden: true }).where('author_id', '=', authorId).executeTakeFirst();
-    if (!numUpdatedRows) throw new Error(`There is no post by an author ${authorId}. Is that a post's id?`);
+    if (post && !numUpdatedRows) throw new Error(`${authorId} is a post. Its author is ${post.author_id}.`);
     await trx
       .insertInto('bans')
       .values({ author_id: authorId, banned_at: now() })

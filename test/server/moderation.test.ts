@@ -65,13 +65,23 @@ test("a ban hides an author's posts and stops their posts and reports, until it 
   expect((await server.post({}, device)).status).toBe(201);
 });
 
+test("an author can be banned after their last post is gone, and a post's id bans nobody", async () => {
+  const server = await site.start();
+  const device = randomUUID();
+  const { id, authorId } = (await server.post({}, device)).body;
+  await expect(moderate(server, 'ban', id)).rejects.toThrow(`Its author is ${authorId}`);
+
+  await moderate(server, 'remove', id);
+  await moderate(server, 'ban', authorId);
+  expect(await server.post({}, device)).toMatchObject(refusal(403, 'banned'));
+});
+
 test.each([
   [[], 'Usage'],
   [['remove'], 'Usage'],
   [['remove', '12'], 'is not an id'],
   [['remove', randomUUID()], 'There is no post'],
   [['restore', randomUUID()], 'There is no post'],
-  [['ban', randomUUID()], 'There is no post by'],
   [['unban', randomUUID()], 'is not banned'],
 ])('mistaken command %# says what is wrong', async (words, message) => {
   await expect(moderate(await site.start(), ...words)).rejects.toThrow(message);
