@@ -23,9 +23,10 @@ const PAIR = `${DECIMAL} ?,[ +]?${DECIMAL}`;
 
 /** A link's marked place comes before the centre of its view. Yandex alone puts the longitude first. */
 const LINK_FORMS = [
-  { pattern: `yandex\\..*[?&]pt=${PAIR}`, isLonFirst: true },
+  { pattern: `yandex\\..*[?&](?:pt|(?:whatshere|poi)(?:%5B|\\[)point(?:%5D|]))=${PAIR}`, isLonFirst: true },
   { pattern: `yandex\\..*[?&]ll=${PAIR}`, isLonFirst: true },
-  { pattern: `!3d${DECIMAL}!4d${DECIMAL}` },
+  // Google lists the places that were searched for before the one that was chosen.
+  { pattern: `^.*!3d${DECIMAL}!4d${DECIMAL}` },
   { pattern: `[?&]m?lat=${DECIMAL}&m?lon=${DECIMAL}` },
   { pattern: `[?&](?:q|query|ll|coordinate|destination)=${PAIR}(?![\\d.,])` },
   { pattern: `/(?:@|place/|search/)${PAIR}` },
@@ -41,11 +42,15 @@ const LINK_FORMS = [
 export function readCoordinates(pasted: string): CoordinateReading | null {
   if (pasted.length > LONGEST_TEXT) return { problem: 'tooLong' };
   const spelled = respellCoordinates(pasted);
-  if (/^geo:|https?:\/\//i.test(spelled)) return readLink(spelled);
+  if (/^geo:|https?:\/\/|\.[a-z]{2,}\//i.test(spelled)) return readLink(spelled);
 
   const text = withoutLabels(withoutWrapping(spelled).toUpperCase());
   const isPostcode = /^\d+(-\d+)?$|^[NSEW]{1,2}\d{1,2}(?: \d[NSEW]{2})?$|^\d{3} \d{2,3}$/.test(text);
-  return /\d/.test(text) && !/[^\dNSEWO°'":.,;/+ -]/.test(text) && !isPostcode ? readPair(text) : null;
+  if (/\d/.test(text) && !/[^\dNSEWO°'":.,;/+ -]/.test(text) && !isPostcode) return readPair(text);
+
+  // Coordinates among words that we can't read are no name, and must not reach the geocoder.
+  if (/^[\d.,]+ ?°.*\d ?°/.test(text)) return { problem: 'compass' };
+  return /\d[.,]\d+\D+\d+[.,]\d/.test(text) ? { problem: 'unreadable' } : null;
 }
 
 /** Five decimals are about a metre. It reads back through `readCoordinates`, and other apps take it too. */
@@ -70,7 +75,7 @@ function withoutWrapping(text: string): string {
 /** `LNG: 11.5, LAT: 48.1` becomes `48.1;11.5`. */
 function withoutLabels(text: string): string {
   const valueOf = (label: string) => new RegExp(`\\b(?:${label})[ ":=.]*([^L]+?)[ ,;/"]*(?:L|$)`).exec(text)?.[1];
-  const [lat, lon] = [valueOf('LATITUDE|LAT'), valueOf('LONGITUDE|LONG|LON|LNG')];
+  const [lat, lon] = [valueOf('LATITUDE?|LAT'), valueOf('LONGITUDE?|LONG|LON|LNG')];
   return lat && lon ? `${lat};${lon}` : text;
 }
 

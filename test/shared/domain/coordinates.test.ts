@@ -58,6 +58,10 @@ test.each([
   'https://www.openstreetmap.org/#map=17/48.137/11.576',
   'https://www.openstreetmap.org/?mlat=48.137&mlon=11.576#map=12/48.2/11.4',
   'https://yandex.ru/maps/?ll=11.576%2C48.137&z=12',
+  'https://yandex.ru/maps/?ll=11.4%2C48.2&whatshere%5Bpoint%5D=11.576%2C48.137',
+  'https://www.google.com/maps/place/Rathaus/@48.2,11.4,12z/data=!4m14!3d48.3!4d11.7!3m5!3d48.137!4d11.576',
+  'www.google.com/maps/@48.137,11.576,15z',
+  'Latitud: 48.137, Longitud: 11.576',
 ])('%j is Munich', (text) => {
   expect(readCoordinates(text)).toEqual(near(48.137, 11.576));
 });
@@ -80,6 +84,9 @@ test.each([
   ['48.137 N, 11.576 S', 'compass'],
   ['-48.137 S, 11.576 E', 'compass'],
   ['48.137 S 11.576', 'compass'],
+  ['48,137° K, 11,576° D', 'compass'],
+  ['Enlem 48.137 Boylam 11.576', 'unreadable'],
+  ['maps.app.goo.gl/AbC123', 'link'],
   [`48°61'N 11°34'E`, 'minutes'],
   ['139.69, 35.68', 'latitude'],
   ['35.68, 239.69', 'longitude'],
@@ -95,7 +102,7 @@ test('an oversized paste is refused whole', () => {
   expect(readCoordinates(`48.137, 11.576${' '.repeat(1_000_000)}`)).toEqual({ problem: 'tooLong' });
 });
 
-test.each(['', 'Munich', 'Essen', '10 Downing Street', '80331', '100-0001', '114 55', 'N1 9SE', 'القاهرة'])(
+test.each(['', 'Munich', 'Essen', '10 Downing Street', '80331', '100-0001', '114 55', 'N1 9SE', 'Avenida 1° de Mayo, 2° piso', 'القاهرة'])(
   '%j is left to the geocoder',
   (text) => {
     expect(readCoordinates(text)).toBeNull();
