@@ -1,21 +1,23 @@
-import { focusManager } from '@tanstack/react-query';
-import { useIsFocused } from 'expo-router';
-import { useEffect, useState, useSyncExternalStore } from 'react';
+import { useEffect, useState } from 'react';
 import { createStore } from 'zustand';
 
 import { createToneMeter, NO_SOUND } from '@/shared/domain/sound/toneMeter';
 import { LISTEN_SAMPLE_RATE, type SoundChunk } from '@/shared/services/microphone';
 import { useServices } from '@/shared/services/services';
+import { useIsInFront } from '@/shared/ui/useIsInFront';
 
 type Status = 'asking' | 'denied' | 'on' | 'off' | 'failed';
+
+/** On iOS a call or a change of headset stops the samples without a word. */
+const STALL_MS = 2000;
 
 /** Readings come ten times a second, so they go through a store: only what shows them is drawn again. */
 export function useListen() {
   const { microphone, system } = useServices();
   const [readings] = useState(() => createStore(() => NO_SOUND));
   const [status, setStatus] = useState<Status>('asking');
-  const appIsActive = useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());
-  const inFront = useIsFocused() && appIsActive;
+  const [restarts, setRestarts] = useState(0);
+  const inFront = useIsInFront();
 
   useEffect(() => {
     if (status !== 'asking') return;
@@ -33,7 +35,10 @@ export function useListen() {
   useEffect(() => {
     if (status !== 'on' || !inFront) return;
     let meter = createToneMeter(LISTEN_SAMPLE_RATE);
+    let stall: ReturnType<typeof setTimeout>;
     const measure = ({ samples, sampleRate }: SoundChunk) => {
+      clearTimeout(stall);
+      stall = setTimeout(() => setRestarts(restarts + 1), STALL_MS);
       if (meter.sampleRate !== sampleRate) meter = createToneMeter(sampleRate);
       readings.setState(meter.push(samples), true);
     };
@@ -41,10 +46,11 @@ export function useListen() {
     const listening = new AbortController();
     microphone.listen(measure, listening.signal).catch(() => !listening.signal.aborted && setStatus('failed'));
     return () => {
+      clearTimeout(stall);
       listening.abort();
       readings.setState(NO_SOUND, true);
     };
-  }, [microphone, readings, status, inFront]);
+  }, [microphone, readings, status, inFront, restarts]);
 
   return { status, readings, start: () => setStatus('asking'), stop: () => setStatus('off'), openSettings: system.openSettings };
 }

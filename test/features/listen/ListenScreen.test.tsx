@@ -71,6 +71,15 @@ test('a microphone that is in use says so, and can be tried again', async () => 
   expect(microphone.isOpen()).toBe(true);
 });
 
+test('when a call cuts the sound off, the last tone goes and the screen says why', async () => {
+  const { microphone } = await openListen();
+  act(() => microphone.hear(sine(435)));
+  microphone.busy = true;
+
+  expect(await screen.findByText(/End any call/)).toBeVisible();
+  expect(screen.queryByText('435 Hz')).toBeNull();
+});
+
 test('listening writes nothing to either store', async () => {
   const { microphone, sqlite } = await openListen();
   const countWrites = async () => [await sqlite.getAllAsync('SELECT total_changes()', []), AsyncStorage.multiSet.mock.calls.length];
