@@ -52,7 +52,7 @@ export const ENTRIES: Record<Genus, Entry> = {
   },
   ixodes: {
     identification: ['guide.ixodes.identification.body', 'guide.ixodes.identification.size'],
-    diseases: ['guide.ixodes.diseases.list', 'guide.ixodes.diseases.lyme'],
+    diseases: ['guide.ixodes.diseases.list', 'guide.ixodes.diseases.lyme', 'guide.ixodes.diseases.lateLyme'],
     emergency: 'guide.ixodes.diseases.emergency',
     habitat: ['guide.ixodes.habitat.range', 'guide.ixodes.habitat.ground', 'guide.ixodes.habitat.season'],
     prevention: ['guide.prevention.clothes', 'guide.prevention.paths', 'guide.prevention.bodyCheck', 'guide.prevention.vaccine'],

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { useServices } from '@/shared/services/services';
-import { showToast } from '@/shared/state/toast';
+import { useOpenLink } from '@/shared/ui/useOpenLink';
 import { GUIDE_PHOTOS } from '@assets/guide/photos.generated';
 import type { Mode } from '@stillgrass/contract/mode';
 
@@ -10,7 +9,6 @@ import { isMosquito, type Genus } from './genera';
 
 export function useEntry(genus: Genus) {
   const { t } = useTranslation();
-  const { system } = useServices();
   const mode: Mode = isMosquito(genus) ? 'mosquito' : 'tick';
   const { emergency, sources, ...sections } = ENTRIES[genus];
 
@@ -20,6 +18,6 @@ export function useEntry(genus: Genus) {
     lines: (section: keyof typeof sections) => sections[section].map((key) => t(key)),
     emergency: emergency && t(emergency),
     sources,
-    openLink: (url: string) => system.openLink(url).catch(() => showToast({ message: t('guide.linkFailed') })),
+    openLink: useOpenLink(),
   };
 }

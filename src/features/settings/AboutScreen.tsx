@@ -2,13 +2,13 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '@/shared/i18n/useFormat';
 import { useServerConfig } from '@/shared/queries/serverConfig';
-import { useServices } from '@/shared/services/services';
 import { BulletList } from '@/shared/ui/BulletList';
 import { Card } from '@/shared/ui/Card';
 import { Masthead } from '@/shared/ui/Masthead';
 import { Notice } from '@/shared/ui/Notice';
 import { Screen } from '@/shared/ui/Screen';
 import { Text } from '@/shared/ui/Text';
+import { useOpenLink } from '@/shared/ui/useOpenLink';
 
 import { CreditsCard } from './components/CreditsCard';
 
@@ -18,7 +18,7 @@ const WHAT_LEAVES = ['weather', 'posts', 'deviceId', 'tiles', 'geocoder'] as con
 export function AboutScreen() {
   const { t } = useTranslation();
   const format = useFormat();
-  const { system } = useServices();
+  const openLink = useOpenLink();
   const config = useServerConfig();
 
   return (
@@ -32,7 +32,7 @@ export function AboutScreen() {
         <BulletList items={WHAT_LEAVES.map((part) => t(`settings.about.privacy.${part}`))} />
         <Notice tone="low" icon="lock-closed" text={t('settings.about.privacy.local')} />
       </Card>
-      <CreditsCard weatherCredit={config?.weatherCredit} onOpen={system.openLink} />
+      <CreditsCard weatherCredit={config?.weatherCredit} onOpen={openLink} />
       {config?.contact ? (
         <Card title={t('settings.about.contact')}>
           <Text selectable>{format.isolate(config.contact)}</Text>

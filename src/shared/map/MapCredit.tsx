@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '@/shared/i18n/useFormat';
-import { useServices } from '@/shared/services/services';
 import { radius, space } from '@/shared/theme/tokens';
 import { useTheme } from '@/shared/theme/useTheme';
 import { Text } from '@/shared/ui/Text';
 import { Touchable } from '@/shared/ui/Touchable';
+import { useOpenLink } from '@/shared/ui/useOpenLink';
 
 const LICENCE_URL = 'https://www.openstreetmap.org/copyright';
 
@@ -13,12 +13,12 @@ export function MapCredit() {
   const { t } = useTranslation();
   const format = useFormat();
   const { colors } = useTheme();
-  const { system } = useServices();
+  const openLink = useOpenLink();
 
   return (
     <Touchable
       role="link"
-      onPress={() => system.openLink(LICENCE_URL)}
+      onPress={() => openLink(LICENCE_URL)}
       style={{ alignSelf: 'flex-start', justifyContent: 'flex-end', maxWidth: '100%', padding: space.sm }}
     >
       <Text variant="caption" muted style={{ paddingHorizontal: space.sm, borderRadius: radius.sm, backgroundColor: colors.card }}>
