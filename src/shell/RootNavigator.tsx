@@ -10,6 +10,9 @@ import { Jobs } from './jobs/Jobs';
 import { ToastBar } from './ToastBar';
 import { useDeviceSignals } from './useDeviceSignals';
 
+/** On iOS 26 a swipe anywhere would go back, and so would dragging a map. The swipe from the edge stays. */
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
+
 /** First launch stands in for the whole stack, so no link can reach a screen that needs a home before there is one. */
 export function RootNavigator() {
   const hasHome = useHasHome();
@@ -18,7 +21,7 @@ export function RootNavigator() {
   return (
     <NavigatorTheme>
       <DialogHost>
-        {hasHome ? <Stack screenOptions={{ headerShown: false }} /> : <WelcomeScreen />}
+        {hasHome ? <Stack screenOptions={SCREEN_OPTIONS} /> : <WelcomeScreen />}
         {hasHome && (
           <Deferred>
             <Jobs />

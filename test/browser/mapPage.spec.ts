@@ -29,6 +29,13 @@ async function openPage(page, target: 'document' | 'window' = 'window') {
   return { send, said };
 }
 
+/** The browser sends its resize event in real time, which the page's stopped clock does not wait for. */
+async function resize(page) {
+  await page.evaluate(() => addEventListener('resize', () => (window.resizedTo = innerHeight)));
+  await page.setViewportSize({ width: 333, height: 277 });
+  await expect.poll(() => page.evaluate(() => window.resizedTo)).toBe(277);
+}
+
 const POINTERS = {
   mouse: async ({ mouse }) => ({
     down: ({ x, y }) => mouse.move(x, y).then(() => mouse.down()),
@@ -104,14 +111,23 @@ test('the page reports a move by the arrow keys, and none for the app’s own or
   await page.clock.runFor(50);
   await send({ type: 'camera', camera: { ...CAMERA, zoom: 18 } });
   await page.clock.runFor(1000);
-  // The browser sends its resize event in real time, which the page's stopped clock does not wait for.
-  await page.evaluate(() => addEventListener('resize', () => (window.resizedTo = innerWidth)));
-  await page.setViewportSize({ width: 333, height: 277 });
-  await expect.poll(() => page.evaluate(() => window.resizedTo)).toBe(333);
+  await resize(page);
   await page.clock.runFor(1000);
   expect(await said('move')).toEqual([]);
 
   await page.getByRole('application').press('Shift+ArrowRight');
   await page.clock.runFor(1000);
   expect(await said('move')).toMatchObject([{ camera: { lon: expect.closeTo(-179.9997, 4), zoom: 18 } }]);
+});
+
+test('a resize in the middle of a move lets the move finish', async ({ page }) => {
+  const { said } = await openPage(page);
+
+  await page.getByRole('application').press('Shift+ArrowLeft');
+  await page.clock.runFor(100);
+  await resize(page);
+  await page.clock.runFor(1000);
+
+  const { camera } = (await said('move')).at(-1);
+  expect(camera.lon).toBeLessThan(CAMERA.lon - 0.005);
 });

@@ -1,35 +1,35 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 
 import { cameraOn, ZOOM, type Camera } from '@/shared/map/camera';
 import { useLocate } from '@/shared/queries/location';
+import { useIsInFront } from '@/shared/ui/useIsInFront';
 import type { Point } from '@stillgrass/contract/point';
 
-/** Opens on home, and goes to the user once they are found, unless they have moved the map by then. */
+/** Opens on home. Each time the map comes into view it finds the user, and goes there unless they have moved it themselves. */
 export function useMapCamera({ lat, lon }: Point) {
   const locate = useLocate();
+  const inFront = useIsInFront();
   const [here, setHere] = useState<Point | null>(null);
   const [onHome, setOnHome] = useState(() => cameraOn({ lat, lon }, ZOOM.district));
   const [moved, setMoved] = useState<Camera | null>(null);
 
   if (onHome.lat !== lat || onHome.lon !== lon) {
-    setOnHome(cameraOn({ lat, lon }, ZOOM.district));
-    setMoved(null);
+    const onNewHome = cameraOn({ lat, lon }, ZOOM.district);
+    setOnHome(onNewHome);
+    setMoved(onNewHome);
   }
 
   useEffect(() => {
-    locate({ ask: false }).then(({ point }) => {
-      if (!point) return;
-      setHere(point);
-      setMoved((camera) => camera ?? cameraOn(point, ZOOM.district));
-    });
-  }, [locate]);
+    if (inFront) locate({ ask: false }).then(({ point }) => point && setHere(point));
+  }, [locate, inFront]);
 
-  const camera = moved ?? onHome;
+  const onUser = useMemo(() => here && cameraOn(here, ZOOM.district), [here]);
+  const camera = moved ?? onUser ?? onHome;
   return {
     camera,
     here,
     moveCamera: setMoved,
-    showHome: () => setMoved(null),
+    showHome: () => setMoved(onHome),
     showHere(point: Point) {
       setHere(point);
       setMoved(cameraOn(point, Math.max(camera.zoom, ZOOM.street)));

@@ -5,6 +5,7 @@ import { metresBetween } from '@/shared/domain/distance';
 import { memoise } from '@/shared/domain/memoise';
 import { NEARBY_METRES, PIN_KINDS, type Pin } from '@/shared/domain/pin';
 import type { Marker } from '@/shared/map/messages';
+import { sightingMarkerOf } from '@/shared/map/sightingMarker';
 import { useWhereIStand } from '@/shared/map/useWhereIStand';
 import { useHome } from '@/shared/queries/home';
 import { useRecords } from '@/shared/queries/records';
@@ -13,7 +14,6 @@ import { useNow } from '@/shared/state/clock';
 import { useMode } from '@/shared/state/settings';
 import { pinsTable } from '@/shared/storage/pins';
 import type { Point } from '@stillgrass/contract/point';
-import type { Post } from '@stillgrass/contract/posts';
 
 import { entryOf } from './pinEntries';
 import { useMapCamera } from './useMapCamera';
@@ -23,10 +23,6 @@ import { usePinWriter, type PinDraft } from './usePinWriter';
 const AT_HOME_METRES = 30;
 
 const landmark = (glyph: 'home' | 'here', { lat, lon }: Point): Marker => ({ id: glyph, lat, lon, glyph, style: 'landmark' });
-
-function sightingMarkers(posts: Post[]): Marker[] {
-  return posts.flatMap(({ id, lat, lon, mode }) => (lat === null || lon === null ? [] : { id, lat, lon, glyph: mode, style: 'sighting' }));
-}
 
 export function useMapScreen() {
   const mode = useMode();
@@ -47,13 +43,14 @@ export function useMapScreen() {
     () => [
       landmark('home', home),
       ...(here && metresBetween(here, home) > AT_HOME_METRES ? [landmark('here', here)] : []),
-      ...sightingMarkers(sightings),
+      ...sightings.flatMap((post) => sightingMarkerOf(post) ?? []),
       ...entries.flatMap(({ marker }) => marker ?? []),
     ],
     [home, here, sightings, entries],
   );
 
-  const startPin = ({ lat, lon }: Point) => setDraft({ mode, kind: PIN_KINDS[mode][0], notes: '', lat, lon });
+  // A slow fix may arrive after the user has begun another pin by hand.
+  const startPin = ({ lat, lon }: Point) => setDraft((begun) => begun ?? { mode, kind: PIN_KINDS[mode][0], notes: '', lat, lon });
 
   function startPinHere(point: Point) {
     showHere(point);

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
 import { DAY_MS } from '@/shared/domain/calendar';
 import { put } from '@/shared/queries/records';
@@ -115,6 +116,36 @@ test('the map opens on the user, and "Pin where I stand" pins there or says why 
   await press('Save');
   await screen.findByText('1 pin');
   expect(await stored()).toMatchObject([field]);
+});
+
+test('on a return to the map it finds the user again, and follows them until they move it', async () => {
+  const { page, post, locator } = await openMap();
+  async function comeBackAt(point) {
+    await act(async () => router.navigate('/guide'));
+    locator.findPosition.mockResolvedValue(point);
+    await act(async () => router.navigate('/map'));
+    await waitFor(() => expect(page.markers.get('here')).toMatchObject(point));
+    return page.received.findLast(({ type }) => type === 'camera').camera;
+  }
+
+  const ridge = { lat: 5.7, lon: -0.2 };
+  expect(await comeBackAt(ridge)).toMatchObject(ridge);
+  await post({ type: 'move', camera: { lat: 6, lon: 1, zoom: 9 } });
+  expect(await comeBackAt({ lat: 5.8, lon: -0.3 })).toMatchObject(ridge);
+});
+
+test('a slow fix leaves alone a pin that was begun meanwhile, in the other mode', async () => {
+  const { post, locator, stored } = await openMap();
+  let arrive;
+  locator.findPosition.mockReturnValue(new Promise((resolve) => (arrive = resolve)));
+  act(() => void fireEvent.press(screen.getByRole('button', { name: 'Pin where I stand' })));
+  await act(async () => fireEvent.press(screen.getByRole('radio', { name: 'Tick' })));
+  await post({ type: 'longPress', point: { lat: 5.6, lon: -0.19 } });
+  await act(async () => arrive({ lat: 5.7, lon: -0.2 }));
+
+  await press('Save');
+  await screen.findByText('1 pin');
+  expect(await stored()).toMatchObject([{ mode: 'tick', kind: 'tall_grass', lat: 5.6 }]);
 });
 
 test('a tapped pin can be edited without restarting its count, resolved, reopened, deleted and brought back', async () => {

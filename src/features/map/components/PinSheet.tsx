@@ -29,7 +29,7 @@ export function PinSheet({ title, initial, canMove, onSave, onClose }: Props) {
     <Sheet
       visible
       title={title}
-      dirty={notes !== initial.notes || lat !== initial.lat || lon !== initial.lon}
+      dirty={kind !== initial.kind || notes !== initial.notes || lat !== initial.lat || lon !== initial.lon}
       onClose={onClose}
       footer={
         <>

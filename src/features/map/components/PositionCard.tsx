@@ -1,10 +1,8 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { writeCoordinates } from '@/shared/domain/coordinates';
 import { useFormat } from '@/shared/i18n/useFormat';
-import { cameraOn, ZOOM } from '@/shared/map/camera';
-import { MapView } from '@/shared/map/MapView';
+import { MarkerMap } from '@/shared/map/MarkerMap';
 import { Card } from '@/shared/ui/Card';
 import { Text } from '@/shared/ui/Text';
 
@@ -15,12 +13,11 @@ type Props = { entry: PinEntry; isNearHome: boolean };
 export function PositionCard({ entry: { pin, marker }, isNearHome }: Props) {
   const { t } = useTranslation();
   const format = useFormat();
-  const [camera, setCamera] = useState(() => cameraOn(pin, ZOOM.street));
   const effect = isNearHome ? t('map.pin.nearby') : t('map.pin.far');
 
   return (
     <Card title={t('map.sheet.position')} aside={format.isolate(writeCoordinates(pin))}>
-      {marker && <MapView height={180} camera={camera} onCamera={setCamera} markers={[marker]} />}
+      {marker && <MarkerMap marker={marker} />}
       <Text muted>{marker ? effect : t('map.pin.resolvedHelp')}</Text>
     </Card>
   );

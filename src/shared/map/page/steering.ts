@@ -16,6 +16,7 @@ export function pointOf(at: LatLng): Point {
 export function steer(map: LeafletMap, onMove: (camera: Camera) => void): (camera: Camera) => void {
   const reducedMotion = window.matchMedia('(prefers-reduced-motion: reduce)');
   let known: Camera | undefined;
+  let isMoving = false;
   let isAppMoving = false;
 
   const showKnown = (animate?: false) => known && map.setView([known.lat, known.lon], known.zoom, { animate });
@@ -23,8 +24,10 @@ export function steer(map: LeafletMap, onMove: (camera: Camera) => void): (camer
     zoom === map.getZoom() && map.project([lat, lon]).distanceTo(map.project(map.getCenter())) <= ROUNDING_PX;
 
   map.on('dragstart', () => (isAppMoving = false));
-  map.on('resize', () => showKnown(false));
+  map.on('movestart', () => (isMoving = true));
+  map.on('resize', () => isMoving || showKnown(false));
   map.on('moveend', () => {
+    isMoving = false;
     if (isAppMoving) {
       isAppMoving = false;
       // Leaflet drops a move that is asked for in the middle of a zoom.
