@@ -56,6 +56,7 @@ export async function createOutboxPhone(community: CommunityApi) {
           community: mortal(community),
           photos: mortal(photos),
           caller: { ...caller, signal },
+          isReplaced: () => false,
           isOnline: () => phone.online,
           now: () => new Date(phone.time),
           onGiveUp: phone.onGiveUp,

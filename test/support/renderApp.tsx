@@ -48,6 +48,7 @@ export async function renderApp({ path, settings = {}, records = [], storage = {
       homeLat: HOME.lat,
       homeLon: HOME.lon,
       districtKey: 'accra-gh',
+      districtName: 'Accra',
       localeChosen: 'locale' in settings,
       ...settings,
     };

@@ -1,6 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { MarkerMap } from '@/shared/map/MarkerMap';
+import { sightingMarkerOf } from '@/shared/map/sightingMarker';
 import { radius } from '@/shared/theme/tokens';
 import { Card } from '@/shared/ui/Card';
 import { EmptyState } from '@/shared/ui/EmptyState';
@@ -12,8 +14,6 @@ import { Caption } from './components/Caption';
 import { ServerPhoto } from './components/Photo';
 import { PostFacts } from './components/PostFacts';
 import { PostOptions, PostOptionsButton } from './components/PostOptions';
-import { SightingMap } from './components/SightingMap';
-import { pointOf } from './postPlace';
 import { usePost } from './usePost';
 
 type Props = { id: string };
@@ -32,7 +32,7 @@ export function PostScreen({ id }: Props) {
     );
   }
 
-  const point = pointOf(post);
+  const marker = sightingMarkerOf(post);
   return (
     <Screen
       title={t(`community.post.title.${post.mode}`)}
@@ -42,7 +42,7 @@ export function PostScreen({ id }: Props) {
       <Card>
         <Caption selectable text={post.caption} />
         <PostFacts post={post} isOwn={isOwn} />
-        {point && <SightingMap id={id} mode={post.mode} {...point} />}
+        {marker && <MarkerMap marker={marker} />}
       </Card>
       <Notice text={t('community.post.unchecked')} />
       {showsOptions && <PostOptions post={post} isOwn={isOwn} onClose={() => setShowsOptions(false)} onRemoved={goBack} />}

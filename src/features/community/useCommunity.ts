@@ -6,11 +6,9 @@ import { useHome } from '@/shared/queries/home';
 import { useRecords } from '@/shared/queries/records';
 import { useFeedScope } from '@/shared/queries/sightings';
 import { useOnline } from '@/shared/state/online';
-import { useMode } from '@/shared/state/settings';
+import { useMode, useSettings } from '@/shared/state/settings';
 import { ownPostsTable } from '@/shared/storage/ownPosts';
 import { useAction } from '@/shared/ui/useAction';
-
-import { districtNameOf } from './postPlace';
 
 export function useCommunity() {
   const home = useHome();
@@ -22,7 +20,7 @@ export function useCommunity() {
   return {
     ...feed,
     mode,
-    districtName: districtNameOf(home.districtKey),
+    districtName: useSettings((settings) => settings.districtName),
     // A post whose reply was lost is in the feed already.
     unsent: unsent.filter((own) => own.mode === mode && !feed.posts.some(({ id }) => id === own.id)).reverse(),
     isUnreachable: feed.isUnreachable || !online,

@@ -4,10 +4,9 @@ import { metresBetween } from '@/shared/domain/distance';
 import { useHome } from '@/shared/queries/home';
 import { useDistrictLookup, useLocate } from '@/shared/queries/location';
 import { updateDraft, useDraft } from '@/shared/state/draft';
-import { cellOf, roundPoint } from '@stillgrass/contract/point';
+import { useSettings } from '@/shared/state/settings';
+import { cellOf, roundPoint, type Point } from '@stillgrass/contract/point';
 import { postPointOf } from '@stillgrass/contract/posts';
-
-import { districtNameOf } from './postPlace';
 
 /** A published point this close gives the user's home away. */
 const AT_HOME_M = 200;
@@ -20,22 +19,36 @@ export function useDraftPlace() {
   const lookUpDistrict = useDistrictLookup();
   const point = useDraft((draft) => draft.point);
   const locating = useMutation({ mutationFn: () => locate() });
-  const { data: here } = useQuery({ queryKey: ['draft', 'position'], queryFn: () => locate({ ask: false }), gcTime: 0 });
+  const homeDistrict = { districtKey: home.districtKey, districtName: useSettings((settings) => settings.districtName) };
 
-  const spot = point ?? here?.point ?? home;
-  const isAtHome = metresBetween(spot, home) <= AT_HOME_M;
-  const districtQuery = queryOptions({
-    queryKey: ['draft', 'district', isAtHome ? home.districtKey : roundPoint(spot, 100)],
-    queryFn: () => (isAtHome ? home.districtKey : lookUpDistrict(spot)),
+  const positionQuery = queryOptions({
+    queryKey: ['draft', 'position'],
+    queryFn: async () => (await locate({ ask: false })).point,
+    // Coming back from the camera must not trade a good fix for none.
+    staleTime: ({ state }) => (state.data ? Infinity : 0),
     gcTime: 0,
   });
-  const { data: districtKey } = useQuery(districtQuery);
+
+  function placeOf(chosenOrFound: Point | null) {
+    const isAtHome = !chosenOrFound || metresBetween(chosenOrFound, home) <= AT_HOME_M;
+    const spot = isAtHome ? home : chosenOrFound;
+    const districtQuery = queryOptions({
+      queryKey: ['draft', 'district', isAtHome ? homeDistrict : roundPoint(spot, 100)],
+      queryFn: () => (isAtHome ? homeDistrict : lookUpDistrict(spot)),
+      gcTime: 0,
+    });
+    return { isAtHome, cell: cellOf(spot), districtQuery };
+  }
+
+  const { data: here = null } = useQuery(positionQuery);
+  const { isAtHome, districtQuery } = placeOf(point ?? here);
+  const { data: district } = useQuery(districtQuery);
 
   return {
     location: {
       point,
       isAtHome,
-      districtName: districtKey ? districtNameOf(districtKey) : null,
+      districtName: district?.districtName ?? null,
       finding: locating.isPending,
       failure: locating.data?.failure,
       onMove: (moved: typeof point) => updateDraft({ point: moved }),
@@ -46,10 +59,11 @@ export function useDraftPlace() {
         updateDraft({ point: null });
       },
     },
-    settlePlace: async () => ({
-      districtKey: await queryClient.ensureQueryData(districtQuery),
-      cell: cellOf(isAtHome ? home : spot),
-      ...(point ? postPointOf(point) : { lat: null, lon: null }),
-    }),
+    /** Waits for a position that is still on its way, so that a quick post from the forest is not filed under home. */
+    async settlePlace() {
+      const settled = placeOf(point ?? (await queryClient.ensureQueryData(positionQuery)));
+      const { districtKey } = await queryClient.ensureQueryData(settled.districtQuery);
+      return { districtKey, cell: settled.cell, ...(point ? postPointOf(point) : { lat: null, lon: null }) };
+    },
   };
 }

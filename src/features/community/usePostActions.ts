@@ -12,8 +12,6 @@ import { errandsTable } from '@/shared/storage/errands';
 import { ownPostsTable } from '@/shared/storage/ownPosts';
 import type { Post } from '@stillgrass/contract/posts';
 
-import { pointOf } from './postPlace';
-
 /** Each takes effect on the phone at once. The outbox tells the server when it can. */
 export function usePostActions() {
   const { t } = useTranslation();
@@ -44,9 +42,9 @@ export function usePostActions() {
       await Promise.all([hidePost(id), photos.remove(id)]);
     },
     retry: (post: OwnPost) => write(put(ownPostsTable, requeuePost(post))),
-    async reopen(post: OwnPost) {
-      await updateDraft({ photoId: post.id, mode: post.mode, caption: post.caption, point: pointOf(post) });
-      await write(remove(ownPostsTable, post.id));
+    async reopen({ id, mode, caption, lat, lon }: OwnPost) {
+      await updateDraft({ photoId: id, mode, caption, point: lat === null || lon === null ? null : { lat, lon } });
+      await write(remove(ownPostsTable, id));
       router.navigate('/posts/new');
     },
   };

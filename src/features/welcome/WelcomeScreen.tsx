@@ -18,7 +18,7 @@ import { useWelcome } from './useWelcome';
 
 export function WelcomeScreen() {
   const { t } = useTranslation();
-  const { step, progress, next, back, habitat, failure, locating } = useWelcome();
+  const { step, progress, next, back, habitat, miss, locating } = useWelcome();
   const nextButton = <Button label={t('welcome.next')} onPress={next} />;
 
   switch (step) {
@@ -50,12 +50,12 @@ export function WelcomeScreen() {
     case 'map':
       return (
         <Screen key={step} scroll={false} title={t('welcome.location.pickTitle')} onBack={back}>
-          {failure && (
+          {miss && (
             <Stack style={{ padding: space.lg, paddingTop: 0, paddingBottom: space.sm }}>
-              <Notice announce text={t(`common.location.${failure}`)} />
+              <Notice announce text={t(`common.location.${miss.failure}`)} />
             </Stack>
           )}
-          <PlacePicker initial={null} confirmLabel={t('welcome.location.confirm')} onConfirm={setHome} />
+          <PlacePicker initial={miss?.near ?? null} confirmLabel={t('welcome.location.confirm')} onConfirm={setHome} />
         </Screen>
       );
     default:

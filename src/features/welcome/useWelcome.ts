@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import { setHome } from '@/shared/queries/home';
-import { useLocate, type LocateFailure } from '@/shared/queries/location';
+import { useLocate, type LocateMiss } from '@/shared/queries/location';
 import { useSettings } from '@/shared/state/settings';
 import { useAction } from '@/shared/ui/useAction';
 import { useHardwareBack } from '@/shared/ui/useHardwareBack';
@@ -11,14 +11,15 @@ const LOCATION_STEP = STEPS.indexOf('location');
 
 export function useWelcome() {
   const [position, setPosition] = useState(0);
-  const [failure, setFailure] = useState<LocateFailure>();
+  const [miss, setMiss] = useState<LocateMiss>();
   const habitat = useSettings((settings) => settings.habitat);
   const locate = useLocate();
 
   const locating = useAction(async () => {
-    const found = await locate();
+    // Pins count within 500 m of home, so a rough fix only says where the map should open.
+    const found = await locate({ exact: true });
     if (found.point) return setHome(found.point);
-    setFailure(found.failure);
+    setMiss(found);
     setPosition(STEPS.indexOf('map'));
   });
 
@@ -32,7 +33,7 @@ export function useWelcome() {
     next: () => setPosition(position + 1),
     back,
     habitat,
-    failure,
+    miss,
     locating,
   };
 }

@@ -3,6 +3,9 @@ import { districtKeySchema } from '@stillgrass/contract/posts';
 
 export type Locality = { name: string; countryCode: string };
 
+/** The name is as the geocoder spells it. A grid cell has none. */
+export type District = { districtKey: string; districtName: string | null };
+
 /** `izmir-tr`, or `grid:384:271` where the geocoder names no locality. */
 export function districtKeyOf(point: Point, locality: Locality | null): string {
   const gridKey = `grid:${cellOf(point)}`;

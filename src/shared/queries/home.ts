@@ -25,5 +25,5 @@ export function useHome(): Place {
 
 /** Home is in its grid cell's district until `DistrictJob` has heard from the geocoder. */
 export function setHome({ lat, lon }: Point): Promise<void> {
-  return updateSettings({ homeLat: lat, homeLon: lon, districtKey: null });
+  return updateSettings({ homeLat: lat, homeLon: lon, districtKey: null, districtName: null });
 }

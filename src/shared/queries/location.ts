@@ -1,12 +1,13 @@
 import { useCallback } from 'react';
 
-import { districtKeyOf } from '@/shared/domain/district';
+import { districtKeyOf, type District } from '@/shared/domain/district';
 import { useServices } from '@/shared/services/services';
 import { updateSettings, useSettings } from '@/shared/state/settings';
 import { roundPoint, type Point } from '@stillgrass/contract/point';
 
-export type LocateFailure = 'off' | 'refused' | 'noFix' | 'rough';
-export type LocateResult = { point: Point; failure?: never } | { point: null; failure: LocateFailure };
+/** `near` is the position of a rough fix. */
+export type LocateMiss = { point: null; failure: 'off' | 'refused' | 'noFix' | 'rough'; near?: Point };
+export type LocateResult = { point: Point; failure?: never } | LocateMiss;
 
 export type LocateOptions = {
   /** False keeps the system's questions away. So does one refusal. */
@@ -35,18 +36,21 @@ export function useLocate(): (options?: LocateOptions) => Promise<LocateResult> 
       const fix = await locator.findPosition();
       if (!fix) return { point: null, failure: 'noFix' };
       const { isRough, ...point } = fix;
-      return exact && isRough ? { point: null, failure: 'rough' } : { point };
+      return exact && isRough ? { point: null, failure: 'rough', near: point } : { point };
     },
     [locator],
   );
 }
 
-/** Gives a point's district key. It never fails: without the geocoder, the key is the grid cell. */
-export function useDistrictLookup(): (point: Point) => Promise<string> {
+/** Gives a point's district. It never fails: without the geocoder, the district is the grid cell. */
+export function useDistrictLookup(): (point: Point) => Promise<District> {
   const { geocoder } = useServices();
-  // The geocoder is a network service, so it hears of the point only to about a kilometre.
   return useCallback(
-    async (point) => districtKeyOf(point, await geocoder.findLocality(roundPoint(point, 100)).catch(() => null)),
+    async (point) => {
+      // The geocoder is a network service, so it hears of the point only to about a kilometre.
+      const locality = await geocoder.findLocality(roundPoint(point, 100)).catch(() => null);
+      return { districtKey: districtKeyOf(point, locality), districtName: locality?.name ?? null };
+    },
     [geocoder],
   );
 }

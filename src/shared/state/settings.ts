@@ -23,6 +23,7 @@ const settingsSchema = z.object({
   homeLat: latitudeSchema.nullable().catch(null),
   homeLon: longitudeSchema.nullable().catch(null),
   districtKey: z.string().nullable().catch(null),
+  districtName: z.string().nullable().catch(null),
   locationRefused: z.boolean().catch(false),
   units: z.enum(UNITS).catch('metric'),
   theme: z.enum(THEMES).catch('system'),

@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 
-import { districtKeyOf } from '@/shared/domain/district';
+import { districtKeyOf, type District } from '@/shared/domain/district';
 import { HOME_ID, type Place } from '@/shared/domain/place';
 import { useDistrictLookup } from '@/shared/queries/location';
 import { usePlaces } from '@/shared/queries/places';
@@ -26,12 +26,12 @@ function DistrictLookup({ place }: { place: Place }) {
   useEffect(() => {
     // The place may be moved, edited or deleted while the geocoder is thinking.
     let wanted = true;
-    const keep = (districtKey: string) =>
-      place.id === HOME_ID ? updateSettings({ districtKey }) : write(nameDistrict(place, districtKey));
+    const keep = (district: District) =>
+      place.id === HOME_ID ? updateSettings(district) : write(nameDistrict(place, district.districtKey));
 
     lookUpDistrict(place)
       .then(async (found) => {
-        if (wanted && found !== place.districtKey) await runInBackground(() => keep(found));
+        if (wanted && found.districtKey !== place.districtKey) await runInBackground(() => keep(found));
       })
       .catch(console.warn);
     return () => {

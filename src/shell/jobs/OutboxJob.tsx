@@ -35,6 +35,12 @@ export function OutboxJob() {
   const errands = useRecords(errandsTable);
   const online = useOnline();
   const lastRound = useRef(Promise.resolve());
+  const isMounted = useRef(false);
+
+  useEffect(() => {
+    isMounted.current = true;
+    return () => void (isMounted.current = false);
+  }, []);
 
   useEffect(() => {
     runInBackground(async () => {
@@ -44,7 +50,15 @@ export function OutboxJob() {
   }, [photos, read, system]);
 
   const work = useEffectEvent((signal: AbortSignal) =>
-    workOutbox({ ...phone, community, photos, read, write, caller: { deviceId, signal } }).catch((error: unknown) => {
+    workOutbox({
+      ...phone,
+      community,
+      photos,
+      read,
+      write,
+      isReplaced: () => !isMounted.current && !signal.aborted,
+      caller: { deviceId, signal },
+    }).catch((error: unknown) => {
       console.warn(error);
       return REST_MS;
     }),

@@ -22,11 +22,13 @@ export type Outbox = {
   read<Item extends { id: string }>(table: Table<Item>): Promise<Item[]>;
   write(...changes: Change[]): Promise<void>;
   isOnline(): boolean;
+  /** Android can rebuild the app in mid-upload. A new worker then has the queue, and what this one knows of it is out of date. */
+  isReplaced(): boolean;
   now(): Date;
   onGiveUp(): void;
 };
 
-const mayWork = ({ caller, isOnline }: Outbox) => isOnline() && !caller.signal?.aborted;
+const mayWork = ({ caller, isOnline, isReplaced }: Outbox) => isOnline() && !isReplaced() && !caller.signal?.aborted;
 
 /**
  * Does all that is due, and gives the milliseconds until more is. It keeps nothing in memory, so the app may be killed between any
@@ -51,7 +53,7 @@ async function send(queued: OwnPost, outbox: Outbox) {
 
   const outcome = await upload(post, outbox);
   const wasDiscarded = !(await read(ownPostsTable)).some(({ id }) => id === post.id);
-  if (wasDiscarded) return;
+  if (wasDiscarded || outbox.isReplaced()) return;
 
   await write(put(ownPostsTable, outcome));
   if (outcome.syncState === 'sent') await photos.remove(post.id);

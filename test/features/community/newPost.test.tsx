@@ -90,6 +90,37 @@ it('files a post written away from home under that district, where My posts can 
   await waitFor(() => expect(app.community.stored()).toEqual([]));
 });
 
+it('waits for a slow position before it files a post, and spells the district as the geocoder does', async () => {
+  const services = await createTestServices();
+  let arrive;
+  services.locator.findPosition.mockReturnValue(new Promise((resolve) => (arrive = resolve)));
+  services.geocoder.findLocality.mockResolvedValue({ name: "St. John's", countryCode: 'CA' });
+  await openForm(services);
+  await fillForm();
+  await press('Post');
+  await act(async () => arrive({ lat: 47.56, lon: -52.71 }));
+
+  await screen.findByText('Sent');
+  expect(app.community.stored()).toMatchObject([{ districtKey: 'st-john-s-ca' }]);
+  await app.restart('/posts/new');
+  expect(await screen.findByText("The district (St. John's) is shared even with location off.")).toBeOnTheScreen();
+});
+
+it('keeps a post sent when an upload that stalled before Android rebuilt the app fails afterwards', async () => {
+  await openForm();
+  await fillForm();
+  let timeOut;
+  jest.spyOn(app.community, 'createPost').mockReturnValueOnce(new Promise((_resolve, reject) => (timeOut = reject)));
+  await postAndWait('Pending');
+  await waitFor(() => expect(app.community.createPost).toHaveBeenCalled());
+  await app.restart('/community');
+  await screen.findByText('Sent');
+
+  await act(async () => timeOut(new Error('No answer')));
+  await app.restart('/community');
+  expect(await app.sqlite.getAllAsync('SELECT sync_state FROM own_posts', [])).toEqual([{ sync_state: 'sent' }]);
+});
+
 it('names what keeps a post back, and cuts nothing', async () => {
   await openForm();
   await press('Post');

@@ -47,6 +47,17 @@ test('with no fix, the map takes over and says why', async () => {
   expect(await screen.findByText('Your position could not be found.')).toBeOnTheScreen();
 });
 
+test('an approximate position does not become home, but the map opens on it', async () => {
+  const services = await createTestServices();
+  services.locator.findPosition.mockResolvedValue({ ...HOME, isRough: true });
+  const { map } = await renderApp({ settings: null, services });
+  await goToLocation();
+
+  expect(await screen.findByText(/only approximate/)).toBeOnTheScreen();
+  await waitFor(() => expect(map.page().received).toContainEqual({ type: 'camera', camera: expect.objectContaining(HOME) }));
+  expect(useSettings.getState().homeLat).toBeNull();
+});
+
 test('units start from the region, and the device id is made once', async () => {
   const services = await createTestServices();
   services.system.readRegionalSettings.mockReturnValue({

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '@/shared/i18n/useFormat';
 import { PointPicker } from '@/shared/map/PointPicker';
-import type { LocateFailure } from '@/shared/queries/location';
+import type { LocateResult } from '@/shared/queries/location';
 import { Card } from '@/shared/ui/Card';
 import { Notice } from '@/shared/ui/Notice';
 import { Text } from '@/shared/ui/Text';
@@ -14,7 +14,7 @@ type Props = {
   isAtHome: boolean;
   districtName: string | null;
   finding: boolean;
-  failure: LocateFailure | undefined;
+  failure: LocateResult['failure'];
   onToggle(isOn: boolean): void;
   onMove(point: Point): void;
 };
