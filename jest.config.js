@@ -1,3 +1,6 @@
+// Tests that are about time zones choose their own.
+process.env.TZ = 'UTC';
+
 const aliases = {
   '^@/(.*)$': '<rootDir>/src/$1',
   '^@(assets|dev|test)/(.*)$': '<rootDir>/$1/$2',

@@ -1,13 +1,14 @@
 import type { Page } from '@playwright/test';
 
 import { expect, test } from './support/flow';
-import { openApp, openTab, switchMode } from './support/phone';
+import { A_THURSDAY_NOON, openApp, openTab, switchMode } from './support/phone';
 
 const button = (page: Page, name: string) => page.getByRole('button', { name });
 const box = (page: Page, name: string) => page.getByRole('checkbox', { name });
 const warning = (page: Page) => page.getByRole('alert').filter({ hasText: 'Go to the nearest health facility' });
 
 test('acceptance 7: fever on a bite logged yesterday brings up the health-facility card', async ({ page }) => {
+  await page.clock.setSystemTime(A_THURSDAY_NOON);
   await openApp(page, '/checklist', { mode: 'tick' });
   await button(page, 'Log tick bite').click();
   await page.getByRole('radio', { name: 'Yesterday' }).click();

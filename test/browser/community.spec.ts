@@ -91,4 +91,5 @@ test('a photo leaves the phone upright, small and without metadata, and a broken
   expect(sent.height / sent.width).toBeCloseTo(1.5, 1);
   expect(sent.height).toBeLessThanOrEqual(1280);
   expect(sent.size).toBeLessThanOrEqual(250_000);
+  await expect(postCard(page, 'Grass')).toContainText('Sent');
 });

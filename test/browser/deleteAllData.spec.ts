@@ -42,7 +42,7 @@ test('"Delete all my data" empties every store, removes the posts from the serve
   await expect(postCard(page, 'Already public')).toContainText('Sent');
   await page.route('**/v1/posts', (route) => route.request().method() === 'DELETE' && route.continue());
   await page.getByRole('button', { name: 'New post' }).click();
-  await submitPost(page, 'Stuck in flight');
+  await Promise.all([page.waitForRequest((request) => request.method() === 'POST'), submitPost(page, 'Stuck in flight')]);
   await expect(postCard(page, 'Stuck in flight')).toContainText('Pending');
 
   const [post] = await feed();

@@ -1,5 +1,5 @@
 import { expect, test } from './support/flow';
-import { openApp, switchMode } from './support/phone';
+import { goBack, openApp, switchMode } from './support/phone';
 
 test.use({ viewport: { width: 320, height: 568 } });
 
@@ -17,7 +17,7 @@ test('with no signal, the tick guide opens on its warning and leads to an entry 
   await page.getByRole('button', { name: /Hyalomma/ }).click();
   await expect(page.getByRole('img', { name: /^Drawing of a dark tick/ })).toBeVisible();
   await expect(page.getByText('CCHF starts suddenly')).toBeVisible();
-  await page.getByRole('button', { name: 'Back' }).click();
+  await goBack(page);
 
   await page.getByRole('button', { name: /Tell them apart/ }).click();
   await expect(page.getByRole('heading', { name: 'Size, shield and legs' })).toBeVisible();

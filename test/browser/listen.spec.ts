@@ -7,7 +7,7 @@ import { mix, rumble, sine, toWav } from '@test/support/sound';
 import { chromiumOptions } from './support/chromium';
 import { expect, test } from './support/flow';
 import { scheduledNotifications } from './support/notifications';
-import { cutOffServer, openApp } from './support/phone';
+import { A_THURSDAY_NOON, cutOffServer, openApp } from './support/phone';
 
 const wav = join(tmpdir(), `stillgrass-wingbeat-${process.pid}.wav`);
 
@@ -26,6 +26,7 @@ test.afterAll(() => rmSync(wav));
 test('Listen reads a wingbeat from the microphone, and sends and stores nothing', async ({ page, context }) => {
   await context.grantPermissions(['microphone']);
   await cutOffServer(page);
+  await page.clock.setSystemTime(A_THURSDAY_NOON);
   await openApp(page, '/guide', { districtKey: 'kochi-in' });
   // Scheduling the weekly reminder is the last thing that start-up writes.
   await expect.poll(() => scheduledNotifications(page)).not.toEqual([]);

@@ -1,5 +1,5 @@
 import { expect, test } from './support/flow';
-import { openApp, openTab } from './support/phone';
+import { goBack, openApp, openTab } from './support/phone';
 import { addPin, openPin, savePin } from './support/pins';
 import { factorRows } from './support/today';
 
@@ -21,7 +21,7 @@ test('acceptance 3: a long-press pins a tire, which shows on the map and adds 5 
   await expect(page.getByRole('heading', { name: 'Tire' })).toBeVisible();
   await expect(page.getByText('Behind the shed')).toBeVisible();
 
-  await page.getByRole('button', { name: 'Back' }).click();
+  await goBack(page);
   await openTab(page, 'Today');
   await expect(factorRows(page).filter({ hasText: '+5 water pins' })).toContainText('1 water pin nearby');
 });

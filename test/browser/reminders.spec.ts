@@ -3,7 +3,7 @@ import { steadySnapshot } from '@test/support/fakes/weatherSource';
 
 import { expect, test } from './support/flow';
 import { scheduledNotifications, tapNextNotification } from './support/notifications';
-import { openApp, openTab } from './support/phone';
+import { A_THURSDAY_NOON, openApp, openTab } from './support/phone';
 import { addPin, openPin } from './support/pins';
 
 const button = (page, name) => page.getByRole('button', { name, exact: true });
@@ -39,6 +39,7 @@ test('acceptance 4: a water pin at 26 °C reminds in 5 days, and "Emptied" moves
 
 test('six launches leave one weekly reminder, which comes on Sunday and opens the checklist', async ({ page }) => {
   const weeklyTimes = async () => (await scheduledNotifications(page, 'weekly')).map(({ repeat }) => repeat);
+  await page.clock.setSystemTime(A_THURSDAY_NOON);
   await openApp(page, '/settings/reminders');
   await button(page, /^Day/).click();
   await page.getByRole('radio', { name: 'Sunday' }).click();

@@ -1,7 +1,7 @@
 import { DAY_MS, MINUTE_MS } from '@/shared/domain/calendar';
 
 import { expect, test } from './support/flow';
-import { cutOffServer, openApp } from './support/phone';
+import { cutOffServer, goBack, openApp } from './support/phone';
 import { springTest } from './support/springWeather';
 import { factorRows, forecastCells, gauge, readScore } from './support/today';
 
@@ -32,7 +32,7 @@ springTest('acceptance 5: changing the habitat from urban to forest raises the t
   await page.getByRole('button', { name: 'Settings' }).click();
   await page.getByRole('button', { name: 'Habitat' }).click();
   await page.getByRole('radio', { name: 'Forest' }).click();
-  await page.getByRole('button', { name: 'Back' }).click();
+  await goBack(page);
 
   await expect.poll(() => readScore(page)).toBe(84);
   await expect(factorRows(page)).toHaveText([/\+71 warm/, /−11 dry air/, /\+24 habitatForest/]);

@@ -1,11 +1,17 @@
+import { once } from 'node:events';
+import { createServer } from 'node:net';
+
 import { localAddressAmong } from '@dev/launch/localAddress';
 import { listenOnLoopback } from '@test/server/support/loopback';
 import { spawnProgram } from '@test/server/support/serverProcess';
 
-async function freePort() {
-  const { port, close } = await listenOnLoopback();
-  await close();
-  return String(port);
+/** Below the range from which other tests get their ports, so that none takes it before the launcher does. */
+let nextPort = 20_000 + (process.pid % 10_000);
+
+function freePort() {
+  const port = nextPort++;
+  const probe = createServer().listen(port, '127.0.0.1');
+  return once(probe, 'listening').then(() => once(probe.close(), 'close').then(() => String(port)), freePort);
 }
 
 const launchWith = (env) => spawnProgram('dev/launch/preview.ts', { PORT: '0', ...env }).ended;

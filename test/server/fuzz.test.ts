@@ -26,17 +26,20 @@ const edgeCases = [
 ];
 const text = fc.oneof(fc.string({ unit: 'binary' }), fc.constantFrom(...edgeCases), fc.double().map(String));
 
-async function expectNoFailure(input, send) {
+async function expectNoFailure(input, send, lowestStatus = 200) {
   const server = await site.start({ ADDRESS_LIMIT: '100000' });
   await fc.assert(
     fc.asyncProperty(input, async (value) => {
       const { status, body } = await send(server, value);
+      expect(status).toBeGreaterThanOrEqual(lowestStatus);
       expect(status).toBeLessThan(500);
       if (status >= 400) expect(REFUSAL_CODES).toContain(body.code);
     }),
     { seed: 9, numRuns: 150 },
   );
 }
+
+const expectRefusal = (input, send) => expectNoFailure(input, send, 400);
 
 test('any value in any field of a post is stored or refused', async () => {
   const field = fc.constantFrom(...Object.keys(await newPost()));
@@ -47,7 +50,7 @@ test('any value in any field of a post is stored or refused', async () => {
 
 test('any body of any type is refused', async () => {
   const type = fc.constantFrom('application/json', 'text/plain', 'image/jpeg', ';');
-  await expectNoFailure(fc.tuple(fc.oneof(text, fc.json()), type), (server, [body, contentType]) =>
+  await expectRefusal(fc.tuple(fc.oneof(text, fc.json()), type), (server, [body, contentType]) =>
     server.call('POST', '/v1/posts', { device: randomUUID(), body, headers: { 'content-type': contentType } }),
   );
 });
@@ -78,7 +81,7 @@ test('any position is answered or refused', async () => {
 
 test('any text in the place of a post id is refused', async () => {
   const route = fc.constantFrom(['GET', '/photo.jpg'], ['POST', '/reports'], ['DELETE', '']);
-  await expectNoFailure(fc.tuple(route, text), (server, [[method, tail], id]) =>
+  await expectRefusal(fc.tuple(route, text), (server, [[method, tail], id]) =>
     server.call(method, `/v1/posts/${id}${tail}`, { device: randomUUID() }),
   );
 });

@@ -18,6 +18,8 @@ type Fixtures = {
   notificationPermission: PreviewPermission;
   /** The real server, on a PostgreSQL database of this flow's own. */
   server: Awaited<ReturnType<typeof startDevServer>>;
+  /** Also fails the flow on an uncaught error, or on a request to any host but our server. */
+  setUpPhone(page: Page): Promise<Page>;
   /** Opens another phone on the same server. */
   newPhone(options?: BrowserContextOptions): Promise<Page>;
 };
@@ -39,26 +41,27 @@ export const test = base.extend<Fixtures>({
 
   baseURL: ({ server }, provide) => provide(server.url),
 
-  /** Every flow also fails on an uncaught error, or on a request to any host but our server. */
-  async page({ page, server, notificationPermission }, provide) {
+  async setUpPhone({ server, notificationPermission }, provide) {
     const faults: string[] = [];
-    page.on('pageerror', (error) => faults.push(error.stack ?? error.message));
-    page.on('request', (request) => {
-      if (request.url().startsWith('http') && !request.url().startsWith(server.url)) faults.push(request.url());
+    await provide(async (page) => {
+      page.on('pageerror', (error) => faults.push(error.stack ?? error.message));
+      page.on('request', (request) => {
+        if (request.url().startsWith('http') && !request.url().startsWith(server.url)) faults.push(request.url());
+      });
+      await startWithNotificationPermission(page, notificationPermission);
+      return page;
     });
-    await startWithNotificationPermission(page, notificationPermission);
-    await provide(page);
     expect(faults).toEqual([]);
   },
 
-  async newPhone({ browser, notificationPermission }, provide) {
+  page: async ({ page, setUpPhone }, provide) => provide(await setUpPhone(page)),
+
+  async newPhone({ browser, setUpPhone }, provide) {
     const phones: BrowserContext[] = [];
     await provide(async (options) => {
       const phone = await browser.newContext(options);
       phones.push(phone);
-      const page = await phone.newPage();
-      await startWithNotificationPermission(page, notificationPermission);
-      return page;
+      return setUpPhone(await phone.newPage());
     });
     await Promise.all(phones.map((phone) => phone.close()));
   },

@@ -7,6 +7,9 @@ import type { Settings } from '@/shared/state/settings';
 /** In Kochi, which the preview's geocoder knows. */
 export const HOME = { lat: 9.931, lon: 76.267 };
 
+/** For a flow that midnight or the weekly reminder would disturb. */
+export const A_THURSDAY_NOON = '2027-06-10T12:00+05:30';
+
 export const PHONE = {
   viewport: { width: 390, height: 844 },
   locale: 'en-GB',
@@ -26,6 +29,13 @@ export async function openApp(page: Page, path = '/', settings: Partial<Settings
 
 export async function openTab(page: Page, name: string) {
   await page.getByRole('tab', { name }).click();
+}
+
+/** A browser goes back in its own time. If the next tap comes first, the router takes the late arrival for a new move. */
+export async function goBack(page: Page) {
+  const arrival = await page.evaluateHandle(() => ({ done: new Promise<void>((done) => addEventListener('popstate', () => done())) }));
+  await page.getByRole('button', { name: 'Back', exact: true }).click();
+  await arrival.evaluate(({ done }) => done);
 }
 
 export async function switchMode(page: Page, name: 'Mosquito' | 'Tick') {
