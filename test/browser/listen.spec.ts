@@ -40,8 +40,8 @@ test('Listen reads a wingbeat from the microphone, and sends and stores nothing'
   await page.getByRole('button', { name: 'Stop listening' }).click();
   await expect(page.getByText('Microphone off')).toBeVisible();
 
-  // The reminders keep asking for the weather behind every screen.
-  expect(requests.filter((request) => request !== 'GET /v1/weather')).toEqual([]);
+  // The tabs behind this screen keep asking for what they show.
+  expect(requests.filter((request) => !/^GET \/v1\/(weather|posts|config)$/.test(request))).toEqual([]);
   expect(await context.storageState({ indexedDB: true })).toEqual(stored);
 });
 

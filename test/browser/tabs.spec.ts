@@ -18,3 +18,23 @@ test("a tab that was out of view returns in the mode chosen meanwhile, on the th
   const margin = await page.screenshot({ clip: { x: 2, y: 100, width: 1, height: 1 } });
   expect(`#${(await sharp(margin).removeAlpha().raw().toBuffer()).toString('hex')}`).toBe(palettes.dark.page);
 });
+
+test.describe(() => {
+  test.use({ samplePosts: true });
+
+  test('tabs that are drawn ahead download no tile or photo, and take no key, until they are opened', async ({ page }) => {
+    const pictures: string[] = [];
+    page.on('request', (request) => /\.(jpg|svg)$/.test(request.url()) && pictures.push(request.url()));
+    await openApp(page);
+    await expect(page.getByRole('article', { includeHidden: true }).first()).toBeAttached();
+
+    await page.getByRole('button', { name: 'Add a place' }).press('Tab');
+    await expect(page.getByRole('tab', { name: 'Today' })).toBeFocused();
+    expect(pictures).toEqual([]);
+
+    await openTab(page, 'Community');
+    await expect.poll(() => pictures.join()).toContain('thumbnail.jpg');
+    await openTab(page, 'Map');
+    await expect.poll(() => pictures.join()).toContain('sample-tiles');
+  });
+});

@@ -1,5 +1,3 @@
-import { useIsFocused } from 'expo-router';
-
 import { unsentOf } from '@/shared/domain/outbox';
 import { useFeed } from '@/shared/queries/feed';
 import { useHome } from '@/shared/queries/home';
@@ -9,12 +7,13 @@ import { useOnline } from '@/shared/state/online';
 import { useMode, useSettings } from '@/shared/state/settings';
 import { ownPostsTable } from '@/shared/storage/ownPosts';
 import { useAction } from '@/shared/ui/useAction';
+import { useIsInFront } from '@/shared/ui/useIsInFront';
 
 export function useCommunity() {
   const home = useHome();
   const mode = useMode();
   const online = useOnline();
-  const feed = useFeed(useFeedScope(home, mode), useIsFocused());
+  const feed = useFeed(useFeedScope(home, mode), useIsInFront());
   const unsent = unsentOf(useRecords(ownPostsTable));
 
   return {

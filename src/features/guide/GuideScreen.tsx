@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
 
 import { useMode } from '@/shared/state/settings';
+import { Deferred } from '@/shared/ui/Deferred';
 import { TabScreen } from '@/shared/ui/TabScreen';
 import { TickWarningCard } from '@/shared/ui/TickWarningCard';
 
@@ -25,8 +26,10 @@ export function GuideScreen() {
     <TabScreen title={t('guide.title')} scrollRef={page}>
       {mode === 'tick' && <TickWarningCard />}
       <GenusList title={t(`guide.kinds.${mode}`)} genera={GENERA[mode].filter((genus) => !OTHER_TICKS.includes(genus))} />
-      {mode === 'tick' && <GenusList title={t('guide.otherTicks')} genera={OTHER_TICKS} />}
-      <ToolsCard mode={mode} />
+      <Deferred key={mode}>
+        {mode === 'tick' && <GenusList title={t('guide.otherTicks')} genera={OTHER_TICKS} />}
+        <ToolsCard mode={mode} />
+      </Deferred>
     </TabScreen>
   );
 }

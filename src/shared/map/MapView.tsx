@@ -5,8 +5,8 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useServices } from '@/shared/services/services';
 import { radius, space } from '@/shared/theme/tokens';
 import { useTheme } from '@/shared/theme/useTheme';
-import { Deferred } from '@/shared/ui/Deferred';
 import { IconButton } from '@/shared/ui/IconButton';
+import { OnceShown } from '@/shared/ui/OnceShown';
 
 import { cameraOn, ZOOM } from './camera';
 import { CentreMark, type CentreMarkShape } from './CentreMark';
@@ -35,9 +35,9 @@ export function MapView({ centreMark, height, style, children, ...scene }: Props
   return (
     <View style={[height ? [styles.inset, { height, borderColor: colors.border }] : styles.full, style]}>
       <View style={StyleSheet.absoluteFill}>
-        <Deferred>
+        <OnceShown>
           <MapFrame ref={frameRef} html={page.html} baseUrl={serverUrl} label={label} onMessage={onMessage} />
-        </Deferred>
+        </OnceShown>
         {centreMark && <CentreMark shape={centreMark} />}
       </View>
       <View style={styles.buttons}>

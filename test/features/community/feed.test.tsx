@@ -1,7 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
-import { FlatList } from 'react-native';
 
+import { PostList } from '@/features/community/components/PostList';
 import { HOUR_MS } from '@/shared/domain/calendar';
 import { aDevice, aPostIn, ACCRA } from '@test/support/posts';
 import { renderApp } from '@test/support/renderApp';
@@ -14,7 +14,7 @@ let services;
 beforeEach(async () => (services = await createTestServices()));
 
 const publish = (caption, author = aDevice()) => services.community.createPost(aPostIn(ACCRA, { caption }), author);
-const rowCount = () => screen.UNSAFE_getByType(FlatList).props.data.length;
+const rowCount = () => screen.UNSAFE_getByType(PostList).props.posts.length;
 
 async function flood(count) {
   const spammer = aDevice();

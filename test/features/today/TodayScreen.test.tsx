@@ -1,6 +1,7 @@
 import { act, screen, userEvent, within } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 
+import { TodayScreen } from '@/features/today/TodayScreen';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/shared/domain/calendar';
 import { put } from '@/shared/queries/records';
 import { pinsTable } from '@/shared/storage/pins';
@@ -61,7 +62,7 @@ test('pulling down fetches the weather and the posts again', async () => {
   services.weather.snapshot = steadySnapshot({ tempC: 28, rhPct: 64 });
   await services.community.createPost(aPostIn({ district: 'accra-gh', cell: cellOf(HOME), mode: 'mosquito' }), aDevice());
 
-  await act(() => screen.UNSAFE_getByType(RefreshControl).props.onRefresh());
+  await act(() => within(screen.UNSAFE_getByType(TodayScreen)).UNSAFE_getByType(RefreshControl).props.onRefresh());
 
   expect(await screen.findByLabelText(score(83))).toBeOnTheScreen();
 });

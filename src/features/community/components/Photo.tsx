@@ -7,6 +7,7 @@ import { useServices } from '@/shared/services/services';
 import { useOnline } from '@/shared/state/online';
 import { useTheme } from '@/shared/theme/useTheme';
 import { Icon } from '@/shared/ui/Icon';
+import { OnceShown } from '@/shared/ui/OnceShown';
 import { Stack } from '@/shared/ui/Stack';
 
 type Props = {
@@ -44,8 +45,12 @@ function Photo({ uri, style, uncropped }: Props & { uri: string | null }) {
       style={[{ overflow: 'hidden', backgroundColor: colors.well }, uncropped && { aspectRatio }, style]}
     >
       <Icon name="image-outline" size={36} color={colors.outline} />
-      {/* A photo that failed offline is asked for again only by a new element. */}
-      {uri && <Image key={String(hasFailed && online)} source={{ uri }} style={StyleSheet.absoluteFill} onLoad={measure} onError={fail} />}
+      <OnceShown>
+        {/* A photo that failed offline is asked for again only by a new element. */}
+        {uri && (
+          <Image key={String(hasFailed && online)} source={{ uri }} style={StyleSheet.absoluteFill} onLoad={measure} onError={fail} />
+        )}
+      </OnceShown>
     </Stack>
   );
 }
