@@ -3,8 +3,8 @@ import { Stack } from 'expo-router';
 import { WelcomeScreen } from '@/features/welcome/WelcomeScreen';
 import { useHasHome } from '@/shared/queries/home';
 import { NavigatorTheme } from '@/shared/theme/NavigatorTheme';
-import { Deferred } from '@/shared/ui/Deferred';
-import { DialogHost } from '@/shared/ui/DialogHost';
+import { DialogHost } from '@/shared/ui/dialogs/DialogHost';
+import { Deferred } from '@/shared/ui/page/Deferred';
 
 import { Jobs } from './jobs/Jobs';
 import { ToastBar } from './ToastBar';

@@ -7,9 +7,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { updateSettings, useMode } from '@/shared/state/settings';
 import { space } from '@/shared/theme/tokens';
 import { useLargeText, useTheme } from '@/shared/theme/useTheme';
+import { ModeSwitch } from '@/shared/ui/choices/ModeSwitch';
 import { IconButton } from '@/shared/ui/IconButton';
 import { Logo } from '@/shared/ui/Logo';
-import { ModeSwitch } from '@/shared/ui/ModeSwitch';
 import { Row, Stack } from '@/shared/ui/Stack';
 
 const ROOM_FOR_LOGO = 360;

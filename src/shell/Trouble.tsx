@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { useTheme } from '@/shared/theme/useTheme';
 import { EmptyState } from '@/shared/ui/EmptyState';
-import { PageBody } from '@/shared/ui/PageBody';
+import { PageBody } from '@/shared/ui/page/PageBody';
 
 type Props = { kind: 'start' | 'wipe' | 'crash' | 'missing'; onRecover(): void };
 

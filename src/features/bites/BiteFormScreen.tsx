@@ -4,10 +4,10 @@ import { EXPOSURES, type TickBite } from '@/shared/domain/bite';
 import { BITE_TEXT_MAX } from '@/shared/domain/biteDraft';
 import { Button } from '@/shared/ui/Button';
 import { Card } from '@/shared/ui/Card';
-import { ChoiceList } from '@/shared/ui/ChoiceList';
-import { DiscardGuard } from '@/shared/ui/DiscardGuard';
+import { ChoiceList } from '@/shared/ui/choices/ChoiceList';
+import { DiscardGuard } from '@/shared/ui/dialogs/DiscardGuard';
 import { ErrorNotice, Notice } from '@/shared/ui/Notice';
-import { Screen } from '@/shared/ui/Screen';
+import { Screen } from '@/shared/ui/page/Screen';
 import { Text } from '@/shared/ui/Text';
 import { TextField } from '@/shared/ui/TextField';
 

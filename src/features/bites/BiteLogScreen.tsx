@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 
 import { useBiteLog } from '@/shared/queries/bites';
 import { space } from '@/shared/theme/tokens';
-import { BiteRow } from '@/shared/ui/BiteRow';
+import { BiteRow } from '@/shared/ui/bites/BiteRow';
 import { Button } from '@/shared/ui/Button';
 import { Card } from '@/shared/ui/Card';
 import { EmptyState } from '@/shared/ui/EmptyState';
-import { Screen } from '@/shared/ui/Screen';
+import { Screen } from '@/shared/ui/page/Screen';
 import { Stack } from '@/shared/ui/Stack';
 import { Text } from '@/shared/ui/Text';
 

@@ -6,7 +6,7 @@ import type { ScrollView } from 'react-native';
 import type { TickBite } from '@/shared/domain/bite';
 import type { CalendarDate } from '@/shared/domain/calendar';
 import { IconButton } from '@/shared/ui/IconButton';
-import { Screen } from '@/shared/ui/Screen';
+import { Screen } from '@/shared/ui/page/Screen';
 import { Stack } from '@/shared/ui/Stack';
 
 import { BiteActions } from './components/BiteActions';

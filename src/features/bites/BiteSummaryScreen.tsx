@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { TickBite } from '@/shared/domain/bite';
 import { useToday } from '@/shared/state/clock';
-import { Screen } from '@/shared/ui/Screen';
+import { Screen } from '@/shared/ui/page/Screen';
 import { Text } from '@/shared/ui/Text';
 
 import { BiteFacts } from './components/BiteFacts';

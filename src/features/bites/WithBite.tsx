@@ -6,7 +6,7 @@ import type { TickBite } from '@/shared/domain/bite';
 import { useRecords } from '@/shared/queries/records';
 import { bitesTable } from '@/shared/storage/bites';
 import { EmptyState } from '@/shared/ui/EmptyState';
-import { Screen } from '@/shared/ui/Screen';
+import { Screen } from '@/shared/ui/page/Screen';
 
 type Props = { id: string; screen: ComponentType<{ bite: TickBite }> };
 

@@ -10,8 +10,8 @@ import { useServices } from '@/shared/services/services';
 import { useToday } from '@/shared/state/clock';
 import { requestReminders } from '@/shared/state/reminderPrompt';
 import { bitesTable } from '@/shared/storage/bites';
+import { useExits } from '@/shared/ui/page/useExits';
 import { useAction } from '@/shared/ui/useAction';
-import { useExits } from '@/shared/ui/useExits';
 
 export function useBiteForm(bite: TickBite | undefined) {
   const { t } = useTranslation();

@@ -9,8 +9,8 @@ import { remove, useRecordWriter } from '@/shared/queries/records';
 import { useToday } from '@/shared/state/clock';
 import { showToast } from '@/shared/state/toast';
 import { bitesTable } from '@/shared/storage/bites';
+import { useExits } from '@/shared/ui/page/useExits';
 import { useAction } from '@/shared/ui/useAction';
-import { useExits } from '@/shared/ui/useExits';
 
 /** `showTop` brings the top of the page into view, where the warning and the "Closed" notice appear. */
 export function useBiteWatch(bite: TickBite, showTop: () => void) {

@@ -2,7 +2,7 @@ import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CHECKLIST_GROUPS } from '@/shared/domain/checklist';
-import { TabScreen } from '@/shared/ui/TabScreen';
+import { TabScreen } from '@/shared/ui/page/TabScreen';
 import type { Mode } from '@stillgrass/contract/mode';
 
 import { BiteButtons } from './components/BiteButtons';

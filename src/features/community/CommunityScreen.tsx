@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/shared/ui/Button';
-import { TabScreen } from '@/shared/ui/TabScreen';
+import { TabScreen } from '@/shared/ui/page/TabScreen';
 
 import { EmptyFeed } from './components/EmptyFeed';
 import { FeedHeader } from './components/FeedHeader';

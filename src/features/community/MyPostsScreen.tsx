@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/shared/ui/EmptyState';
-import { Screen } from '@/shared/ui/Screen';
+import { Screen } from '@/shared/ui/page/Screen';
 
 import { PostList } from './components/PostList';
 import { useMyPosts } from './useMyPosts';

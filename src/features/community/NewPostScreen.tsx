@@ -5,9 +5,9 @@ import { View, type ScrollView } from 'react-native';
 import { updateDraft } from '@/shared/state/draft';
 import { useModeration } from '@/shared/state/moderation';
 import { Button } from '@/shared/ui/Button';
-import { ModeSwitch } from '@/shared/ui/ModeSwitch';
+import { ModeSwitch } from '@/shared/ui/choices/ModeSwitch';
 import { ErrorNotice } from '@/shared/ui/Notice';
-import { Screen } from '@/shared/ui/Screen';
+import { Screen } from '@/shared/ui/page/Screen';
 import { TextField } from '@/shared/ui/TextField';
 import { CAPTION_MAX } from '@stillgrass/contract/limits';
 

@@ -7,8 +7,8 @@ import { radius } from '@/shared/theme/tokens';
 import { Card } from '@/shared/ui/Card';
 import { EmptyState } from '@/shared/ui/EmptyState';
 import { Notice } from '@/shared/ui/Notice';
-import { Screen } from '@/shared/ui/Screen';
-import { useExits } from '@/shared/ui/useExits';
+import { Screen } from '@/shared/ui/page/Screen';
+import { useExits } from '@/shared/ui/page/useExits';
 
 import { Caption } from './components/Caption';
 import { ServerPhoto } from './components/Photo';

@@ -6,8 +6,8 @@ import { useFeedScope } from '@/shared/queries/sightings';
 import { useOnline } from '@/shared/state/online';
 import { useMode, useSettings } from '@/shared/state/settings';
 import { ownPostsTable } from '@/shared/storage/ownPosts';
+import { useIsInFront } from '@/shared/ui/page/useIsInFront';
 import { useAction } from '@/shared/ui/useAction';
-import { useIsInFront } from '@/shared/ui/useIsInFront';
 
 export function useCommunity() {
   const home = useHome();

@@ -7,8 +7,8 @@ import { put, useRecordWriter } from '@/shared/queries/records';
 import { clearDraft, useDraft } from '@/shared/state/draft';
 import { updateSettings, useMode, useSettings } from '@/shared/state/settings';
 import { ownPostsTable } from '@/shared/storage/ownPosts';
+import { useExits } from '@/shared/ui/page/useExits';
 import { useAction } from '@/shared/ui/useAction';
-import { useExits } from '@/shared/ui/useExits';
 import { CAPTION_MAX, countCharacters } from '@stillgrass/contract/limits';
 import { isProfane } from '@stillgrass/contract/profanity/isProfane';
 

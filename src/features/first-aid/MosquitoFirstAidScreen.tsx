@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useTheme } from '@/shared/theme/useTheme';
 import { BulletList } from '@/shared/ui/BulletList';
-import { Screen } from '@/shared/ui/Screen';
+import { Screen } from '@/shared/ui/page/Screen';
 import { WarningCard } from '@/shared/ui/WarningCard';
 
 import { IllnessCard } from './components/IllnessCard';

@@ -2,12 +2,12 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { useTheme } from '@/shared/theme/useTheme';
+import { TickWarningCard } from '@/shared/ui/bites/TickWarningCard';
 import { BulletList } from '@/shared/ui/BulletList';
 import { Button } from '@/shared/ui/Button';
 import { Card } from '@/shared/ui/Card';
-import { Screen } from '@/shared/ui/Screen';
+import { Screen } from '@/shared/ui/page/Screen';
 import { Text } from '@/shared/ui/Text';
-import { TickWarningCard } from '@/shared/ui/TickWarningCard';
 
 import { RemovalSteps } from './components/RemovalSteps';
 import { SmallPrint } from './components/SmallPrint';

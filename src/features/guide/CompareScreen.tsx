@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useMode } from '@/shared/state/settings';
 import { Card } from '@/shared/ui/Card';
 import { Notice } from '@/shared/ui/Notice';
-import { Screen } from '@/shared/ui/Screen';
+import { Screen } from '@/shared/ui/page/Screen';
 
 import { ComparisonPlate } from './plates/ComparisonPlate';
 

@@ -4,7 +4,7 @@ import { Badge } from '@/shared/ui/Badge';
 import { BulletList } from '@/shared/ui/BulletList';
 import { Card } from '@/shared/ui/Card';
 import { Notice } from '@/shared/ui/Notice';
-import { Screen } from '@/shared/ui/Screen';
+import { Screen } from '@/shared/ui/page/Screen';
 
 import { FirstAidRow } from './components/FirstAidRow';
 import { PhotoGallery } from './components/PhotoGallery';

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
 
 import { useMode } from '@/shared/state/settings';
-import { Deferred } from '@/shared/ui/Deferred';
-import { TabScreen } from '@/shared/ui/TabScreen';
-import { TickWarningCard } from '@/shared/ui/TickWarningCard';
+import { TickWarningCard } from '@/shared/ui/bites/TickWarningCard';
+import { Deferred } from '@/shared/ui/page/Deferred';
+import { TabScreen } from '@/shared/ui/page/TabScreen';
 
 import { GenusList } from './components/GenusList';
 import { ToolsCard } from './components/ToolsCard';

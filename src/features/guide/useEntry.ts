@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { useOpenLink } from '@/shared/ui/useOpenLink';
+import { useOpenLink } from '@/shared/ui/page/useOpenLink';
 import { GUIDE_PHOTOS } from '@assets/guide/photos.generated';
 import type { Mode } from '@stillgrass/contract/mode';
 

@@ -5,7 +5,7 @@ import { BulletList } from '@/shared/ui/BulletList';
 import { Card } from '@/shared/ui/Card';
 import { EmptyState } from '@/shared/ui/EmptyState';
 import { ErrorNotice, Notice } from '@/shared/ui/Notice';
-import { Screen } from '@/shared/ui/Screen';
+import { Screen } from '@/shared/ui/page/Screen';
 
 import { MeterCard } from './components/MeterCard';
 import { useListen } from './useListen';

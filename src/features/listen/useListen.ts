@@ -4,7 +4,7 @@ import { createStore } from 'zustand';
 import { createToneMeter, NO_SOUND } from '@/shared/domain/sound/toneMeter';
 import { LISTEN_SAMPLE_RATE, type SoundChunk } from '@/shared/services/microphone';
 import { useServices } from '@/shared/services/services';
-import { useIsInFront } from '@/shared/ui/useIsInFront';
+import { useIsInFront } from '@/shared/ui/page/useIsInFront';
 
 type Status = 'asking' | 'denied' | 'on' | 'off' | 'failed';
 

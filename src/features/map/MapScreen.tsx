@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { MapView } from '@/shared/map/MapView';
 import { radius } from '@/shared/theme/tokens';
 import { IconButton } from '@/shared/ui/IconButton';
-import { TabScreen } from '@/shared/ui/TabScreen';
+import { TabScreen } from '@/shared/ui/page/TabScreen';
 
 import { AddPinButtons } from './components/AddPinButtons';
 import { PinDrawer } from './components/PinDrawer';

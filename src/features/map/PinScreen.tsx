@@ -7,11 +7,11 @@ import { Button } from '@/shared/ui/Button';
 import { Card } from '@/shared/ui/Card';
 import { EmptyState } from '@/shared/ui/EmptyState';
 import { IconButton } from '@/shared/ui/IconButton';
-import { Screen } from '@/shared/ui/Screen';
+import { Screen } from '@/shared/ui/page/Screen';
+import { useExits } from '@/shared/ui/page/useExits';
 import { Stack } from '@/shared/ui/Stack';
 import { Text } from '@/shared/ui/Text';
 import { useAction } from '@/shared/ui/useAction';
-import { useExits } from '@/shared/ui/useExits';
 
 import { PinSheet } from './components/PinSheet';
 import { PositionCard } from './components/PositionCard';

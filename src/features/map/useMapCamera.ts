@@ -2,7 +2,7 @@ import { useEffect, useMemo, useState } from 'react';
 
 import { cameraOn, ZOOM, type Camera } from '@/shared/map/camera';
 import { useLocate } from '@/shared/queries/location';
-import { useIsInFront } from '@/shared/ui/useIsInFront';
+import { useIsInFront } from '@/shared/ui/page/useIsInFront';
 import type { Point } from '@stillgrass/contract/point';
 
 /** Opens on home. Each time the map comes into view it finds the user, and goes there unless they have moved it themselves. */

@@ -8,11 +8,11 @@ import { usePlannedOutings } from '@/shared/queries/places';
 import { useSettleReminders } from '@/shared/queries/reminders';
 import { Button } from '@/shared/ui/Button';
 import { Card } from '@/shared/ui/Card';
-import { CheckRow } from '@/shared/ui/CheckRow';
 import { Notice } from '@/shared/ui/Notice';
-import { Screen } from '@/shared/ui/Screen';
+import { Screen } from '@/shared/ui/page/Screen';
+import { useExits } from '@/shared/ui/page/useExits';
+import { CheckRow } from '@/shared/ui/rows/CheckRow';
 import { useAction } from '@/shared/ui/useAction';
-import { useExits } from '@/shared/ui/useExits';
 
 type Props = { outingId: string };
 

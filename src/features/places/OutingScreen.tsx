@@ -8,9 +8,9 @@ import { BulletList } from '@/shared/ui/BulletList';
 import { Button } from '@/shared/ui/Button';
 import { Card } from '@/shared/ui/Card';
 import { EmptyState } from '@/shared/ui/EmptyState';
-import { LinkRow } from '@/shared/ui/LinkRow';
-import { Screen } from '@/shared/ui/Screen';
-import { PageTitle } from '@/shared/ui/TabScreen';
+import { Screen } from '@/shared/ui/page/Screen';
+import { PageTitle } from '@/shared/ui/page/TabScreen';
+import { LinkRow } from '@/shared/ui/rows/LinkRow';
 import { Text } from '@/shared/ui/Text';
 
 import { BeforeYouGoCard } from './components/BeforeYouGoCard';

@@ -7,12 +7,12 @@ import { useFormat } from '@/shared/i18n/useFormat';
 import { PlacePicker } from '@/shared/map/PlacePicker';
 import { Button } from '@/shared/ui/Button';
 import { Card } from '@/shared/ui/Card';
-import { DiscardGuard } from '@/shared/ui/DiscardGuard';
-import { HabitatChoice } from '@/shared/ui/HabitatChoice';
-import { LinkRow } from '@/shared/ui/LinkRow';
+import { HabitatChoice } from '@/shared/ui/choices/HabitatChoice';
+import { DiscardGuard } from '@/shared/ui/dialogs/DiscardGuard';
 import { ErrorNotice } from '@/shared/ui/Notice';
-import { ReturnTo } from '@/shared/ui/ReturnTo';
-import { Screen } from '@/shared/ui/Screen';
+import { ReturnTo } from '@/shared/ui/page/ReturnTo';
+import { Screen } from '@/shared/ui/page/Screen';
+import { LinkRow } from '@/shared/ui/rows/LinkRow';
 import { TextField } from '@/shared/ui/TextField';
 import type { Point } from '@stillgrass/contract/point';
 

@@ -7,7 +7,7 @@ import { Card } from '@/shared/ui/Card';
 import { EmptyState } from '@/shared/ui/EmptyState';
 import { Notice } from '@/shared/ui/Notice';
 import { OutingsCard } from '@/shared/ui/OutingsCard';
-import { Screen } from '@/shared/ui/Screen';
+import { Screen } from '@/shared/ui/page/Screen';
 
 import { PlaceRow } from './components/PlaceRow';
 import { PLACES_MAX } from './placeDraft';

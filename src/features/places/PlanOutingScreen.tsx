@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/shared/ui/Button';
-import { ChoiceChips } from '@/shared/ui/ChoiceChips';
-import { HABITAT_ICONS } from '@/shared/ui/HabitatChoice';
+import { ChoiceChips } from '@/shared/ui/choices/ChoiceChips';
+import { HABITAT_ICONS } from '@/shared/ui/choices/HabitatChoice';
+import { WeekdayChoice } from '@/shared/ui/choices/WeekdayChoice';
 import { Notice } from '@/shared/ui/Notice';
-import { Screen } from '@/shared/ui/Screen';
-import { WeekdayChoice } from '@/shared/ui/WeekdayChoice';
+import { Screen } from '@/shared/ui/page/Screen';
 
 import { BeforeYouGoCard } from './components/BeforeYouGoCard';
 import { OutingEstimate } from './components/OutingEstimate';

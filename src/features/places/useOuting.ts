@@ -5,8 +5,8 @@ import { put, remove, useRecordWriter } from '@/shared/queries/records';
 import { useReminderPlan } from '@/shared/queries/reminders';
 import { showToast } from '@/shared/state/toast';
 import { outingsTable } from '@/shared/storage/outings';
+import { useExits } from '@/shared/ui/page/useExits';
 import { useAction } from '@/shared/ui/useAction';
-import { useExits } from '@/shared/ui/useExits';
 
 import { useOutingWeek } from './useOutingWeek';
 

@@ -8,8 +8,8 @@ import { useServices } from '@/shared/services/services';
 import { useToday } from '@/shared/state/clock';
 import { requestReminders } from '@/shared/state/reminderPrompt';
 import { outingsTable } from '@/shared/storage/outings';
+import { useExits } from '@/shared/ui/page/useExits';
 import { useAction } from '@/shared/ui/useAction';
-import { useExits } from '@/shared/ui/useExits';
 
 import { useOutingWeek } from './useOutingWeek';
 

@@ -5,8 +5,8 @@ import { districtKeyOf } from '@/shared/domain/district';
 import type { Place } from '@/shared/domain/place';
 import { usePlaces } from '@/shared/queries/places';
 import { useServices } from '@/shared/services/services';
+import { useExits } from '@/shared/ui/page/useExits';
 import { useAction } from '@/shared/ui/useAction';
-import { useExits } from '@/shared/ui/useExits';
 
 import { draftOf, nameProblem, PLACES_MAX, tidyName, type PlaceDraft } from './placeDraft';
 import { usePlaceWriter } from './usePlaceWriter';

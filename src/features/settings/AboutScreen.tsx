@@ -6,9 +6,9 @@ import { BulletList } from '@/shared/ui/BulletList';
 import { Card } from '@/shared/ui/Card';
 import { Masthead } from '@/shared/ui/Masthead';
 import { Notice } from '@/shared/ui/Notice';
-import { Screen } from '@/shared/ui/Screen';
+import { Screen } from '@/shared/ui/page/Screen';
+import { useOpenLink } from '@/shared/ui/page/useOpenLink';
 import { Text } from '@/shared/ui/Text';
-import { useOpenLink } from '@/shared/ui/useOpenLink';
 
 import { CreditsCard } from './components/CreditsCard';
 

@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 
 import { PlacePicker } from '@/shared/map/PlacePicker';
 import { setHome, useHome } from '@/shared/queries/home';
-import { Screen } from '@/shared/ui/Screen';
-import { useExits } from '@/shared/ui/useExits';
+import { Screen } from '@/shared/ui/page/Screen';
+import { useExits } from '@/shared/ui/page/useExits';
 
 export function MoveHomeScreen() {
   const { t } = useTranslation();

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { updateSettings, useSettings } from '@/shared/state/settings';
 import { Card } from '@/shared/ui/Card';
-import { LanguageRow } from '@/shared/ui/LanguageRow';
-import { LinkRow } from '@/shared/ui/LinkRow';
-import { Screen } from '@/shared/ui/Screen';
+import { LanguageRow } from '@/shared/ui/choices/LanguageRow';
+import { Screen } from '@/shared/ui/page/Screen';
+import { LinkRow } from '@/shared/ui/rows/LinkRow';
 
 import { DeleteAllData } from './components/DeleteAllData';
 import { DisplayCard } from './components/DisplayCard';

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import type { CalendarDate } from '@/shared/domain/calendar';
 import { Button } from '@/shared/ui/Button';
-import { LastUpdatedBanner, MissingScore } from '@/shared/ui/ScoreStatus';
-import { Screen } from '@/shared/ui/Screen';
-import { WeekdayChoice } from '@/shared/ui/WeekdayChoice';
+import { WeekdayChoice } from '@/shared/ui/choices/WeekdayChoice';
+import { Screen } from '@/shared/ui/page/Screen';
+import { LastUpdatedBanner, MissingScore } from '@/shared/ui/score/ScoreStatus';
 
 import { AdviceCard } from './components/AdviceCard';
 import { CurveCard } from './components/CurveCard';

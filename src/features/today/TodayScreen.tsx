@@ -1,8 +1,8 @@
-import { Deferred } from '@/shared/ui/Deferred';
-import { DueReminders } from '@/shared/ui/DueReminders';
-import { OpenBites } from '@/shared/ui/OpenBites';
-import { LastUpdatedBanner, MissingScore } from '@/shared/ui/ScoreStatus';
-import { TabScreen } from '@/shared/ui/TabScreen';
+import { OpenBites } from '@/shared/ui/bites/OpenBites';
+import { Deferred } from '@/shared/ui/page/Deferred';
+import { TabScreen } from '@/shared/ui/page/TabScreen';
+import { DueReminders } from '@/shared/ui/reminders/DueReminders';
+import { LastUpdatedBanner, MissingScore } from '@/shared/ui/score/ScoreStatus';
 
 import { CurrentDetails } from './components/CurrentDetails';
 import { Elsewhere } from './components/Elsewhere';

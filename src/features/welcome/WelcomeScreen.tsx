@@ -6,9 +6,9 @@ import { updateSettings } from '@/shared/state/settings';
 import { space } from '@/shared/theme/tokens';
 import { Button } from '@/shared/ui/Button';
 import { Card } from '@/shared/ui/Card';
-import { HabitatChoice } from '@/shared/ui/HabitatChoice';
+import { HabitatChoice } from '@/shared/ui/choices/HabitatChoice';
 import { Notice } from '@/shared/ui/Notice';
-import { Screen } from '@/shared/ui/Screen';
+import { Screen } from '@/shared/ui/page/Screen';
 import { Stack } from '@/shared/ui/Stack';
 
 import { HomeArea } from './components/HomeArea';

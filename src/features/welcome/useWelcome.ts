@@ -3,8 +3,8 @@ import { useState } from 'react';
 import { setHome } from '@/shared/queries/home';
 import { useLocate, type LocateMiss } from '@/shared/queries/location';
 import { useSettings } from '@/shared/state/settings';
+import { useHardwareBack } from '@/shared/ui/page/useHardwareBack';
 import { useAction } from '@/shared/ui/useAction';
-import { useHardwareBack } from '@/shared/ui/useHardwareBack';
 
 const STEPS = ['intro', 'habitat', 'location', 'map'] as const;
 const LOCATION_STEP = STEPS.indexOf('location');

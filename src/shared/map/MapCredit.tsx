@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/shared/i18n/useFormat';
 import { radius, space } from '@/shared/theme/tokens';
 import { useTheme } from '@/shared/theme/useTheme';
+import { useOpenLink } from '@/shared/ui/page/useOpenLink';
 import { Text } from '@/shared/ui/Text';
 import { Touchable } from '@/shared/ui/Touchable';
-import { useOpenLink } from '@/shared/ui/useOpenLink';
 
 const LICENCE_URL = 'https://www.openstreetmap.org/copyright';
 

@@ -6,7 +6,7 @@ import { useServices } from '@/shared/services/services';
 import { radius, space } from '@/shared/theme/tokens';
 import { useTheme } from '@/shared/theme/useTheme';
 import { IconButton } from '@/shared/ui/IconButton';
-import { OnceShown } from '@/shared/ui/OnceShown';
+import { OnceShown } from '@/shared/ui/page/OnceShown';
 
 import { cameraOn, ZOOM } from './camera';
 import { CentreMark, type CentreMarkShape } from './CentreMark';

@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '@/shared/i18n/useFormat';
 import type { PlannedOuting } from '@/shared/queries/places';
+import { HABITAT_ICONS } from '@/shared/ui/choices/HabitatChoice';
+import { LinkRow } from '@/shared/ui/rows/LinkRow';
 
 import { Button } from './Button';
 import { Card } from './Card';
-import { HABITAT_ICONS } from './HabitatChoice';
-import { LinkRow } from './LinkRow';
 
 /** A new plan starts out at `placeId`. */
 type Props = { outings: PlannedOuting[]; placeId?: string };

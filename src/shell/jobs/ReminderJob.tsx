@@ -8,7 +8,7 @@ import { useServices } from '@/shared/services/services';
 import { runInBackground } from '@/shared/state/background';
 import { useToday } from '@/shared/state/clock';
 import { remindersTable } from '@/shared/storage/reminders';
-import { useOpenReminder } from '@/shared/ui/useOpenReminder';
+import { useOpenReminder } from '@/shared/ui/reminders/useOpenReminder';
 
 import { ReminderQuestion } from './ReminderQuestion';
 import { useReminderSchedule } from './useReminderSchedule';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useAskForNotifications, useNotificationPermission } from '@/shared/queries/notificationPermission';
 import { useReminderPrompt, useRemindersWanted } from '@/shared/state/reminderPrompt';
-import { ConfirmDialog } from '@/shared/ui/ConfirmDialog';
+import { ConfirmDialog } from '@/shared/ui/dialogs/ConfirmDialog';
 
 /** Gives the reason before the system's own question, which an iPhone shows only once. */
 export function ReminderQuestion() {

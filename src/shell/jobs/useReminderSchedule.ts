@@ -8,7 +8,7 @@ import { useReminderPlan } from '@/shared/queries/reminders';
 import type { LocalNotification } from '@/shared/services/notifier';
 import { useServices } from '@/shared/services/services';
 import { runInBackground } from '@/shared/state/background';
-import { messageOf } from '@/shared/ui/reminderLooks';
+import { messageOf } from '@/shared/ui/reminders/reminderLooks';
 
 function notificationOf(reminder: Reminder, t: TFunction): LocalNotification {
   const { id, fireAt, repeat } = reminder;

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { TickBite } from '@/shared/domain/bite';
 import { Button } from '@/shared/ui/Button';
-import { ConfirmDialog } from '@/shared/ui/ConfirmDialog';
+import { ConfirmDialog } from '@/shared/ui/dialogs/ConfirmDialog';
 import { Stack } from '@/shared/ui/Stack';
 
 import { SummaryButton } from './SummaryButton';

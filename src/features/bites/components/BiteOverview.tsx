@@ -4,7 +4,7 @@ import { daysSince, type TickBite, WATCH_DAYS } from '@/shared/domain/bite';
 import type { CalendarDate } from '@/shared/domain/calendar';
 import { useFormat } from '@/shared/i18n/useFormat';
 import { useLargeText, useTheme } from '@/shared/theme/useTheme';
-import { BITE_STATUS_LOOKS } from '@/shared/ui/biteLooks';
+import { BITE_STATUS_LOOKS } from '@/shared/ui/bites/biteLooks';
 import { Card } from '@/shared/ui/Card';
 import { ModeGlyph } from '@/shared/ui/ModeGlyph';
 import { Notice } from '@/shared/ui/Notice';

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { addDays, type CalendarDate } from '@/shared/domain/calendar';
 import { useFormat } from '@/shared/i18n/useFormat';
-import { DayPicker } from '@/shared/ui/DayPicker';
-import { Segmented } from '@/shared/ui/Segmented';
+import { DayPicker } from '@/shared/ui/choices/DayPicker';
+import { Segmented } from '@/shared/ui/choices/Segmented';
 import { Row, Stack } from '@/shared/ui/Stack';
 import { Text } from '@/shared/ui/Text';
 

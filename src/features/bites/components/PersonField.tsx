@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { BITE_TEXT_MAX } from '@/shared/domain/biteDraft';
-import { Segmented } from '@/shared/ui/Segmented';
+import { Segmented } from '@/shared/ui/choices/Segmented';
 import { Stack } from '@/shared/ui/Stack';
 import { Text } from '@/shared/ui/Text';
 import { TextField } from '@/shared/ui/TextField';

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { TickBite } from '@/shared/domain/bite';
 import type { Urgency } from '@/shared/domain/biteSymptoms';
-import { BITE_STATUS_LOOKS } from '@/shared/ui/biteLooks';
+import { BITE_STATUS_LOOKS } from '@/shared/ui/bites/biteLooks';
 import { WarningCard } from '@/shared/ui/WarningCard';
 
 import { SummaryButton } from './SummaryButton';

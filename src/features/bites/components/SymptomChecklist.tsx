@@ -7,8 +7,8 @@ import { addDays, type CalendarDate } from '@/shared/domain/calendar';
 import { useFormat } from '@/shared/i18n/useFormat';
 import { space } from '@/shared/theme/tokens';
 import { Card } from '@/shared/ui/Card';
-import { CheckRow } from '@/shared/ui/CheckRow';
 import { IconButton } from '@/shared/ui/IconButton';
+import { CheckRow } from '@/shared/ui/rows/CheckRow';
 import { Row, Stack } from '@/shared/ui/Stack';
 import { Text } from '@/shared/ui/Text';
 

@@ -7,7 +7,7 @@ import { useFormat } from '@/shared/i18n/useFormat';
 import { space } from '@/shared/theme/tokens';
 import { useTheme } from '@/shared/theme/useTheme';
 import { Badge } from '@/shared/ui/Badge';
-import { BITE_STATUS_LOOKS, DAY_STATUS_LOOKS } from '@/shared/ui/biteLooks';
+import { BITE_STATUS_LOOKS, DAY_STATUS_LOOKS } from '@/shared/ui/bites/biteLooks';
 import { Card } from '@/shared/ui/Card';
 import { Row, Stack } from '@/shared/ui/Stack';
 import { Text } from '@/shared/ui/Text';

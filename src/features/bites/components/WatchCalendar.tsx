@@ -5,9 +5,9 @@ import { canRecordOn, DAY_STATUSES, dayStatusOf } from '@/shared/domain/biteSymp
 import type { CalendarDate } from '@/shared/domain/calendar';
 import { useFormat } from '@/shared/i18n/useFormat';
 import { Badge } from '@/shared/ui/Badge';
-import { DAY_STATUS_LOOKS } from '@/shared/ui/biteLooks';
+import { DAY_STATUS_LOOKS } from '@/shared/ui/bites/biteLooks';
 import { Card } from '@/shared/ui/Card';
-import { DayGrid, type DayLook } from '@/shared/ui/DayGrid';
+import { DayGrid, type DayLook } from '@/shared/ui/choices/DayGrid';
 import { Row } from '@/shared/ui/Stack';
 import { Text } from '@/shared/ui/Text';
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { ChecklistGroup, ChecklistItem, ChecklistItemId } from '@/shared/domain/checklist';
 import { Card } from '@/shared/ui/Card';
-import { CheckRow } from '@/shared/ui/CheckRow';
+import { CheckRow } from '@/shared/ui/rows/CheckRow';
 
 type Props = { group: ChecklistGroup; done: ChecklistItem[]; onToggle(id: ChecklistItemId, isDone: boolean): void };
 type ItemProps = Pick<Props, 'onToggle'> & { id: ChecklistItemId; isDone: boolean };

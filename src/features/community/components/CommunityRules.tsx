@@ -5,7 +5,7 @@ import { BulletList } from '@/shared/ui/BulletList';
 import { Button } from '@/shared/ui/Button';
 import { Card } from '@/shared/ui/Card';
 import { Notice } from '@/shared/ui/Notice';
-import { Screen } from '@/shared/ui/Screen';
+import { Screen } from '@/shared/ui/page/Screen';
 
 export function CommunityRules() {
   const { t } = useTranslation();

@@ -6,8 +6,8 @@ import { useNow } from '@/shared/state/clock';
 import { Button } from '@/shared/ui/Button';
 import { IconButton } from '@/shared/ui/IconButton';
 import { Notice } from '@/shared/ui/Notice';
+import { PageTitle } from '@/shared/ui/page/TabScreen';
 import { Row, Stack } from '@/shared/ui/Stack';
-import { PageTitle } from '@/shared/ui/TabScreen';
 
 type Props = { districtName: string | null; staleSince: Date | undefined; refreshing: boolean; onRefresh(): void };
 

@@ -5,8 +5,8 @@ import { PointPicker } from '@/shared/map/PointPicker';
 import type { LocateResult } from '@/shared/queries/location';
 import { Card } from '@/shared/ui/Card';
 import { Notice } from '@/shared/ui/Notice';
+import { ToggleRow } from '@/shared/ui/rows/ToggleRow';
 import { Text } from '@/shared/ui/Text';
-import { ToggleRow } from '@/shared/ui/ToggleRow';
 import type { Point } from '@stillgrass/contract/point';
 
 type Props = {

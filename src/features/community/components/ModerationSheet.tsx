@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
+import { Sheet } from '@/shared/ui/dialogs/Sheet';
 import { ErrorNotice } from '@/shared/ui/Notice';
-import { rowShape, RowText } from '@/shared/ui/RowText';
-import { Sheet } from '@/shared/ui/Sheet';
+import { rowShape, RowText } from '@/shared/ui/rows/RowText';
 import { Touchable } from '@/shared/ui/Touchable';
 import { useAction } from '@/shared/ui/useAction';
 import type { Post } from '@stillgrass/contract/posts';

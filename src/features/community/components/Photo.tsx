@@ -7,7 +7,7 @@ import { useServices } from '@/shared/services/services';
 import { useOnline } from '@/shared/state/online';
 import { useTheme } from '@/shared/theme/useTheme';
 import { Icon } from '@/shared/ui/Icon';
-import { OnceShown } from '@/shared/ui/OnceShown';
+import { OnceShown } from '@/shared/ui/page/OnceShown';
 import { Stack } from '@/shared/ui/Stack';
 
 type Props = {

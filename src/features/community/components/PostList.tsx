@@ -4,7 +4,7 @@ import { FlatList, type FlatListProps } from 'react-native';
 import type { OwnPost } from '@/shared/domain/outbox';
 import { useRecords } from '@/shared/queries/records';
 import { ownPostsTable } from '@/shared/storage/ownPosts';
-import { pageContent } from '@/shared/ui/PageBody';
+import { pageContent } from '@/shared/ui/page/PageBody';
 import type { Post } from '@stillgrass/contract/posts';
 
 import { PostCard } from './PostCard';

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { LinkRow } from '@/shared/ui/LinkRow';
+import { LinkRow } from '@/shared/ui/rows/LinkRow';
 import type { Mode } from '@stillgrass/contract/mode';
 
 type Props = { mode: Mode };

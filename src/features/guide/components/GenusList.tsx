@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useLargeText, useTheme } from '@/shared/theme/useTheme';
 import { Card } from '@/shared/ui/Card';
 import { Icon } from '@/shared/ui/Icon';
-import { rowShape } from '@/shared/ui/RowText';
+import { rowShape } from '@/shared/ui/rows/RowText';
 import { Stack } from '@/shared/ui/Stack';
 import { Text } from '@/shared/ui/Text';
 import { Touchable } from '@/shared/ui/Touchable';

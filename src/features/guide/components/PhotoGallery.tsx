@@ -3,7 +3,7 @@ import { Image } from 'react-native';
 
 import { useFormat } from '@/shared/i18n/useFormat';
 import { radius } from '@/shared/theme/tokens';
-import { LinkRow } from '@/shared/ui/LinkRow';
+import { LinkRow } from '@/shared/ui/rows/LinkRow';
 import { Stack } from '@/shared/ui/Stack';
 
 import type { GuidePhoto } from '../photo';

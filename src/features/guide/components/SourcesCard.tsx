@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '@/shared/i18n/useFormat';
 import { Card } from '@/shared/ui/Card';
-import { LinkRow } from '@/shared/ui/LinkRow';
+import { LinkRow } from '@/shared/ui/rows/LinkRow';
 
 import type { Source } from '../sources';
 

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/shared/ui/Card';
-import { LinkRow } from '@/shared/ui/LinkRow';
+import { LinkRow } from '@/shared/ui/rows/LinkRow';
 import type { Mode } from '@stillgrass/contract/mode';
 
 import { FirstAidRow } from './FirstAidRow';

@@ -5,7 +5,7 @@ import Svg from 'react-native-svg';
 import { memoise } from '@/shared/domain/memoise';
 import { useFormat } from '@/shared/i18n/useFormat';
 import { pigments, radius } from '@/shared/theme/tokens';
-import { Deferred } from '@/shared/ui/Deferred';
+import { Deferred } from '@/shared/ui/page/Deferred';
 
 import { isMosquito, type Genus } from '../genera';
 import { Artwork } from './Artwork';

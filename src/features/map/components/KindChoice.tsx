@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { PIN_KINDS, type PinKind } from '@/shared/domain/pin';
 import { radius, space } from '@/shared/theme/tokens';
-import { RadioTile } from '@/shared/ui/RadioTile';
+import { RadioTile } from '@/shared/ui/choices/RadioTile';
 import { Row, Stack } from '@/shared/ui/Stack';
 import { Text } from '@/shared/ui/Text';
 import type { Mode } from '@stillgrass/contract/mode';

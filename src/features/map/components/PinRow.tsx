@@ -7,7 +7,7 @@ import { radius, space, tint } from '@/shared/theme/tokens';
 import { useLargeText, useTheme } from '@/shared/theme/useTheme';
 import { Icon } from '@/shared/ui/Icon';
 import { IconButton } from '@/shared/ui/IconButton';
-import { rowShape } from '@/shared/ui/RowText';
+import { rowShape } from '@/shared/ui/rows/RowText';
 import { Row, Stack } from '@/shared/ui/Stack';
 import { Text } from '@/shared/ui/Text';
 import { Touchable } from '@/shared/ui/Touchable';

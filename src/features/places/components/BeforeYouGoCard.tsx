@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { BEFORE_YOU_GO_ITEMS, type ChecklistItemId } from '@/shared/domain/checklist';
 import { Card } from '@/shared/ui/Card';
 import type { IconName } from '@/shared/ui/Icon';
-import { RowText } from '@/shared/ui/RowText';
+import { RowText } from '@/shared/ui/rows/RowText';
 import { Row } from '@/shared/ui/Stack';
 
 const ICONS: Partial<Record<ChecklistItemId, IconName>> = { clothes: 'shirt-outline', repellent: 'flask-outline', paths: 'walk-outline' };

@@ -6,12 +6,12 @@ import { useFormat } from '@/shared/i18n/useFormat';
 import { useRiskWords } from '@/shared/i18n/useRiskWords';
 import { useTheme } from '@/shared/theme/useTheme';
 import { Card } from '@/shared/ui/Card';
-import { LinkRow } from '@/shared/ui/LinkRow';
 import { ModeGlyph } from '@/shared/ui/ModeGlyph';
-import { RowText } from '@/shared/ui/RowText';
-import { Score } from '@/shared/ui/Score';
-import { ScoreNotes } from '@/shared/ui/ScoreNotes';
-import { LastUpdatedBanner, MissingScore } from '@/shared/ui/ScoreStatus';
+import { LinkRow } from '@/shared/ui/rows/LinkRow';
+import { RowText } from '@/shared/ui/rows/RowText';
+import { Score } from '@/shared/ui/score/Score';
+import { ScoreNotes } from '@/shared/ui/score/ScoreNotes';
+import { LastUpdatedBanner, MissingScore } from '@/shared/ui/score/ScoreStatus';
 import { Row } from '@/shared/ui/Stack';
 import { Text } from '@/shared/ui/Text';
 

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import type { Place } from '@/shared/domain/place';
 import { useFormat } from '@/shared/i18n/useFormat';
 import { useWeather } from '@/shared/queries/weather';
-import { HABITAT_ICONS } from '@/shared/ui/HabitatChoice';
-import { LinkRow } from '@/shared/ui/LinkRow';
+import { HABITAT_ICONS } from '@/shared/ui/choices/HabitatChoice';
+import { LinkRow } from '@/shared/ui/rows/LinkRow';
 
 type Props = { place: Place };
 

@@ -6,7 +6,7 @@ import { unblockAuthor, useModeration } from '@/shared/state/moderation';
 import { Button } from '@/shared/ui/Button';
 import { Card } from '@/shared/ui/Card';
 import { EmptyState } from '@/shared/ui/EmptyState';
-import { Screen } from '@/shared/ui/Screen';
+import { Screen } from '@/shared/ui/page/Screen';
 import { Text } from '@/shared/ui/Text';
 
 export function BlockedAuthorsScreen() {

@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '@/shared/i18n/useFormat';
 import { Card } from '@/shared/ui/Card';
-import { LinkRow } from '@/shared/ui/LinkRow';
-import { RowText } from '@/shared/ui/RowText';
+import { LinkRow } from '@/shared/ui/rows/LinkRow';
+import { RowText } from '@/shared/ui/rows/RowText';
 import { Row } from '@/shared/ui/Stack';
 
 const CREDITS = [

@@ -4,8 +4,8 @@ import { useFormat } from '@/shared/i18n/useFormat';
 import { TEXT_SIZES, THEMES, UNITS, type Settings } from '@/shared/state/settings';
 import { textSizes } from '@/shared/theme/tokens';
 import { Card } from '@/shared/ui/Card';
-import type { ChoiceProps } from '@/shared/ui/choice';
-import { Segmented } from '@/shared/ui/Segmented';
+import type { ChoiceProps } from '@/shared/ui/choices/choice';
+import { Segmented } from '@/shared/ui/choices/Segmented';
 import { Stack } from '@/shared/ui/Stack';
 import { Text } from '@/shared/ui/Text';
 

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import type { Habitat } from '@/shared/domain/place';
 import { Card } from '@/shared/ui/Card';
-import { ChoiceRow } from '@/shared/ui/ChoiceRow';
-import { HABITAT_ICONS, useHabitatOptions } from '@/shared/ui/HabitatChoice';
-import { LinkRow } from '@/shared/ui/LinkRow';
+import { ChoiceRow } from '@/shared/ui/choices/ChoiceRow';
+import { HABITAT_ICONS, useHabitatOptions } from '@/shared/ui/choices/HabitatChoice';
+import { LinkRow } from '@/shared/ui/rows/LinkRow';
 
 type Props = { habitat: Habitat; onChangeHabitat(habitat: Habitat): void };
 

@@ -5,8 +5,8 @@ import { SYMPTOM_HOUR } from '@/shared/domain/reminders/occasions';
 import type { Reminder } from '@/shared/domain/reminders/reminder';
 import { useFormat } from '@/shared/i18n/useFormat';
 import { Card } from '@/shared/ui/Card';
-import { messageOf, REMINDER_ICONS } from '@/shared/ui/reminderLooks';
-import { RowText } from '@/shared/ui/RowText';
+import { messageOf, REMINDER_ICONS } from '@/shared/ui/reminders/reminderLooks';
+import { RowText } from '@/shared/ui/rows/RowText';
 import { Row } from '@/shared/ui/Stack';
 import { Text } from '@/shared/ui/Text';
 

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/shared/ui/Button';
 import { Notice } from '@/shared/ui/Notice';
-import { Screen } from '@/shared/ui/Screen';
+import { Screen } from '@/shared/ui/page/Screen';
 
 import { ComingUpCard } from './ComingUpCard';
 import { useReminderSettings } from './useReminderSettings';

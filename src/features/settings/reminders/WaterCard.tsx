@@ -5,8 +5,8 @@ import type { ReminderType } from '@/shared/domain/reminders/reminder';
 import { useFormat } from '@/shared/i18n/useFormat';
 import type { Settings } from '@/shared/state/settings';
 import { Card } from '@/shared/ui/Card';
-import { REMINDER_ICONS } from '@/shared/ui/reminderLooks';
-import { ToggleRow } from '@/shared/ui/ToggleRow';
+import { REMINDER_ICONS } from '@/shared/ui/reminders/reminderLooks';
+import { ToggleRow } from '@/shared/ui/rows/ToggleRow';
 
 type Props = { settings: Settings; onChange(type: ReminderType, patch: Partial<Settings>): void };
 

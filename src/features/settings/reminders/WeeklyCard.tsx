@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/shared/i18n/useFormat';
 import type { Settings } from '@/shared/state/settings';
 import { Card } from '@/shared/ui/Card';
-import { ChoiceRow } from '@/shared/ui/ChoiceRow';
-import { REMINDER_ICONS } from '@/shared/ui/reminderLooks';
-import { ToggleRow } from '@/shared/ui/ToggleRow';
+import { ChoiceRow } from '@/shared/ui/choices/ChoiceRow';
+import { REMINDER_ICONS } from '@/shared/ui/reminders/reminderLooks';
+import { ToggleRow } from '@/shared/ui/rows/ToggleRow';
 
 type Props = { settings: Settings; onChange(patch: Partial<Settings>): void };
 

@@ -7,7 +7,7 @@ import { useRiskWords } from '@/shared/i18n/useRiskWords';
 import { radius, space } from '@/shared/theme/tokens';
 import { useTheme } from '@/shared/theme/useTheme';
 import { Card } from '@/shared/ui/Card';
-import { LevelBadge } from '@/shared/ui/Score';
+import { LevelBadge } from '@/shared/ui/score/Score';
 import { Row, Stack } from '@/shared/ui/Stack';
 import { Text } from '@/shared/ui/Text';
 

@@ -8,7 +8,7 @@ import { radius } from '@/shared/theme/tokens';
 import { useLargeText, useTheme } from '@/shared/theme/useTheme';
 import { Card } from '@/shared/ui/Card';
 import type { IconName } from '@/shared/ui/Icon';
-import { RowText } from '@/shared/ui/RowText';
+import { RowText } from '@/shared/ui/rows/RowText';
 import { Row, Stack } from '@/shared/ui/Stack';
 import { Text } from '@/shared/ui/Text';
 

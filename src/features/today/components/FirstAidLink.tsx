@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { space } from '@/shared/theme/tokens';
 import { Card } from '@/shared/ui/Card';
-import { LinkRow } from '@/shared/ui/LinkRow';
+import { LinkRow } from '@/shared/ui/rows/LinkRow';
 import type { Mode } from '@stillgrass/contract/mode';
 
 type Props = { mode: Mode };

@@ -5,8 +5,8 @@ import type { Outlook } from '@/shared/domain/risk/outlook';
 import type { Moment } from '@/shared/domain/risk/result';
 import { useFormat } from '@/shared/i18n/useFormat';
 import { Card } from '@/shared/ui/Card';
-import { Score } from '@/shared/ui/Score';
-import { ScoreNotes } from '@/shared/ui/ScoreNotes';
+import { Score } from '@/shared/ui/score/Score';
+import { ScoreNotes } from '@/shared/ui/score/ScoreNotes';
 
 type Props = { outlook: Outlook; moment: Moment; input: RiskInput };
 

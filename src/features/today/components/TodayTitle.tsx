@@ -6,8 +6,8 @@ import { useFormat } from '@/shared/i18n/useFormat';
 import type { WeatherStatus } from '@/shared/queries/risk';
 import { useNow } from '@/shared/state/clock';
 import { IconButton } from '@/shared/ui/IconButton';
+import { PageTitle } from '@/shared/ui/page/TabScreen';
 import { Row, Stack } from '@/shared/ui/Stack';
-import { PageTitle } from '@/shared/ui/TabScreen';
 
 type Props = { place: Place; timeZone?: string; status: WeatherStatus };
 

@@ -14,7 +14,7 @@ import { useRiskWords } from '@/shared/i18n/useRiskWords';
 import { radius, space, tint } from '@/shared/theme/tokens';
 import { useTheme } from '@/shared/theme/useTheme';
 import { Icon } from '@/shared/ui/Icon';
-import { Score } from '@/shared/ui/Score';
+import { Score } from '@/shared/ui/score/Score';
 import { Row, Stack } from '@/shared/ui/Stack';
 import { Strip } from '@/shared/ui/Strip';
 import { Text } from '@/shared/ui/Text';

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/shared/ui/Card';
-import { LanguageRow } from '@/shared/ui/LanguageRow';
+import { LanguageRow } from '@/shared/ui/choices/LanguageRow';
 import { Masthead } from '@/shared/ui/Masthead';
-import { RowText } from '@/shared/ui/RowText';
+import { RowText } from '@/shared/ui/rows/RowText';
 import { Row, Stack } from '@/shared/ui/Stack';
 import { Text } from '@/shared/ui/Text';
 

@@ -4,8 +4,8 @@ import { View } from 'react-native';
 import { radius } from '@/shared/theme/tokens';
 import { useTheme } from '@/shared/theme/useTheme';
 import { IconButton } from '@/shared/ui/IconButton';
+import { PageTitle } from '@/shared/ui/page/TabScreen';
 import { Row, Stack } from '@/shared/ui/Stack';
-import { PageTitle } from '@/shared/ui/TabScreen';
 import { useAnnouncement } from '@/shared/ui/useAnnouncement';
 
 type Props = { progress: { step: number; steps: number }; title: string; body?: string; onBack(): void };
