@@ -3,6 +3,8 @@ import { tallyOf, type FeedPage, type Post, type Tally } from '@stillgrass/contr
 
 /** The newest visible posts that are kept for the map and for the feed offline. */
 const KEPT = FEED_PAGE_MAX;
+/** A list with no more room than this counts as full, so that losing a few posts does not start a search for older ones. */
+const SPARE_ROOM = 20;
 const FIRST_TOP_UP = 5;
 const TOP_UP_GROWTH = 4;
 
@@ -29,19 +31,18 @@ function confirmedBy(tally: Tally | undefined, posts: Post[] | null): Post[] | n
 /** Brings a district's saved posts up to date. It reads from the top only as far as the server's tally shows a change. */
 export async function syncSightings({ saved, readPage, readTally, isAllowed }: Sync): Promise<Post[]> {
   // Hidden and blocked posts take no visible post's place. They are kept so that Undo and Unblock work offline.
-  const endOfFull = (posts: Post[]) => posts.slice(0, TALLY_POSTS_MAX).filter(isAllowed)[KEPT - 1] ?? posts[TALLY_POSTS_MAX - 1];
-  const tally = saved.length > 0 ? await readTally(endOfFull(saved)?.createdAt) : undefined;
+  const roomAfter = (posts: Post[]) => Math.min(KEPT - posts.filter(isAllowed).length, TALLY_POSTS_MAX - posts.length);
+  const oldest = saved.at(-1);
+  const tally = oldest && (await readTally(roomAfter(saved) <= SPARE_ROOM ? oldest.createdAt : undefined));
 
-  let current = confirmedBy(tally, saved);
-  let paging: Parameters<Sync['readPage']>[0] = { limit: tally ? FIRST_TOP_UP : FEED_PAGE_MAX };
-  const posts: Post[] = [];
-  while (!current) {
-    const { posts: older, nextCursor } = await readPage(paging);
-    posts.push(...older);
-    current = !nextCursor || endOfFull(posts) ? posts : confirmedBy(tally, joinNewest({ posts, nextCursor }, saved));
-    paging = { limit: Math.min(paging.limit * TOP_UP_GROWTH, FEED_PAGE_MAX), cursor: nextCursor ?? undefined };
+  async function readOn(read: Post[], limit: number, cursor?: string): Promise<Post[]> {
+    const { posts: older, nextCursor } = await readPage({ limit: Math.min(limit, roomAfter(read)), cursor });
+    const posts = [...read, ...older];
+    if (!nextCursor || roomAfter(posts) <= SPARE_ROOM) return posts;
+    return confirmedBy(tally, joinNewest({ posts, nextCursor }, saved)) ?? readOn(posts, limit * TOP_UP_GROWTH, nextCursor);
   }
 
-  const end = endOfFull(current);
-  return end ? current.slice(0, current.indexOf(end) + 1) : current;
+  const current = confirmedBy(tally, saved) ?? (await readOn([], tally ? FIRST_TOP_UP : KEPT));
+  while (roomAfter(current) < 0) current.pop();
+  return current;
 }

@@ -100,6 +100,14 @@ describe("a district's saved posts", () => {
     expect(await district.sync()).toEqual({ visible: district.api.stored(), downloaded: 25 });
   });
 
+  it('are not read again because a full list has lost a post', async () => {
+    const district = aDistrict();
+    await district.post(450);
+    district.moderation.hiddenPostIds.push((await district.sync()).visible[7].id);
+
+    expect((await district.sync()).downloaded).toBe(0);
+  });
+
   it("equal the server's, whatever is posted, removed or expires between refreshes", async () => {
     const round = fc.record({ added: fc.nat(40), removed: fc.array(fc.nat(80), { maxLength: 8 }), days: fc.nat(20) });
     await fc.assert(
