@@ -1,10 +1,11 @@
 import sharp from 'sharp';
 
 import { createHttpCommunityApi } from '@/device/http/communityApi';
+import { MODES } from '@stillgrass/contract/mode';
 import { aDevice, aPostIn } from '@test/support/posts';
 
 import { expect, test } from './support/flow';
-import { openApp, openTab } from './support/phone';
+import { openApp, openTab, switchMode } from './support/phone';
 import { chooseFile, KOCHI, openPostForm, postCard, submitPost } from './support/posts';
 import { factorRows } from './support/today';
 
@@ -92,4 +93,20 @@ test('a photo leaves the phone upright, small and without metadata, and a broken
   expect(sent.height).toBeLessThanOrEqual(1280);
   expect(sent.size).toBeLessThanOrEqual(250_000);
   await expect(postCard(page, 'Grass')).toContainText('Sent');
+});
+
+test('a mode switch opens the other feed at its top, and goes on to draw the rows below', async ({ page, server }) => {
+  const api = createHttpCommunityApi(server.url);
+  for (let number = 1; number <= 12; number++) {
+    for (const mode of MODES) await api.createPost(aPostIn({ ...KOCHI, mode }, { caption: `${mode} ${number}.` }), aDevice());
+  }
+  await openApp(page, '/community');
+  await postCard(page, 'mosquito 7.').scrollIntoViewIfNeeded();
+  await expect(postCard(page, 'mosquito 12.')).not.toBeInViewport();
+
+  for (const mode of ['Tick', 'Mosquito'] as const) {
+    await switchMode(page, mode);
+    await expect(postCard(page, `${mode} 12.`)).toBeInViewport();
+    await postCard(page, `${mode} 7.`).scrollIntoViewIfNeeded();
+  }
 });

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useState, type Ref } from 'react';
 import { FlatList, type FlatListProps } from 'react-native';
 
 import type { OwnPost } from '@/shared/domain/outbox';
@@ -11,7 +11,13 @@ import { PostCard } from './PostCard';
 import { PostOptions } from './PostOptions';
 import { UnsentCard } from './UnsentCard';
 
-type Props = { unsent: OwnPost[]; posts: Post[] } & Omit<FlatListProps<OwnPost | Post>, 'data' | 'renderItem'>;
+type Props = { unsent: OwnPost[]; posts: Post[]; ref?: Ref<FlatList<OwnPost | Post>> } & Omit<
+  FlatListProps<OwnPost | Post>,
+  'data' | 'renderItem'
+>;
+
+/** Each drawn row downloads a thumbnail, so few are drawn beyond the screen. */
+export const FIRST_ROWS = 2;
 
 export function PostList({ unsent, posts, ...list }: Props) {
   const ownIds = new Set(useRecords(ownPostsTable).map(({ id }) => id));
@@ -25,8 +31,7 @@ export function PostList({ unsent, posts, ...list }: Props) {
         renderItem={({ item }) =>
           'syncState' in item ? <UnsentCard post={item} /> : <PostCard post={item} isOwn={ownIds.has(item.id)} onOptions={setChosen} />
         }
-        // Each drawn row downloads a thumbnail, so few are drawn beyond the screen.
-        initialNumToRender={2}
+        initialNumToRender={FIRST_ROWS}
         windowSize={5}
         contentContainerStyle={pageContent}
         {...list}
