@@ -7,8 +7,6 @@ import { createSavedStore } from './savedStore';
 /** Authors have no names, so each is known by the caption of the post that got them blocked. */
 const blockedAuthorSchema = z.object({ id: z.string(), caption: z.string(), blockedAt: z.iso.datetime() });
 
-export type BlockedAuthor = z.infer<typeof blockedAuthorSchema>;
-
 export const useModeration = createSavedStore(
   'moderation',
   z.object({

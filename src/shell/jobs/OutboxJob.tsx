@@ -56,6 +56,7 @@ export function OutboxJob() {
       photos,
       read,
       write,
+      // A halt unmounts the job too, but waits for its worker.
       isReplaced: () => !isMounted.current && !signal.aborted,
       caller: { deviceId, signal },
     }).catch((error: unknown) => {

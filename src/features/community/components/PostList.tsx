@@ -11,10 +11,8 @@ import { PostCard } from './PostCard';
 import { PostOptions } from './PostOptions';
 import { UnsentCard } from './UnsentCard';
 
-type Props = { unsent: OwnPost[]; posts: Post[]; ref?: Ref<FlatList<OwnPost | Post>> } & Omit<
-  FlatListProps<OwnPost | Post>,
-  'data' | 'renderItem'
->;
+type Row = OwnPost | Post;
+type Props = { unsent: OwnPost[]; posts: Post[]; ref?: Ref<FlatList<Row>> } & Omit<FlatListProps<Row>, 'data' | 'renderItem'>;
 
 /** Each drawn row downloads a thumbnail, so few are drawn beyond the screen. */
 export const FIRST_ROWS = 2;
