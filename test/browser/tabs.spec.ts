@@ -25,7 +25,16 @@ test.describe(() => {
   test('tabs that are drawn ahead download no tile or photo, and take no key, until they are opened', async ({ page }) => {
     const pictures: string[] = [];
     page.on('request', (request) => /\.(jpg|svg)$/.test(request.url()) && pictures.push(request.url()));
-    await openApp(page);
+    // The posts come only after their tab is drawn.
+    await page.route(
+      '**/v1/posts?*',
+      async (route) => {
+        await page.getByRole('button', { name: 'New post', includeHidden: true }).waitFor({ state: 'attached' });
+        await route.continue();
+      },
+      { times: 1 },
+    );
+    await openApp(page, '/', { districtKey: 'kochi-in' });
     await expect(page.getByRole('article', { includeHidden: true }).first()).toBeAttached();
 
     await page.getByRole('button', { name: 'Add a place' }).press('Tab');

@@ -58,7 +58,7 @@ export function useFeed(scope: FeedScope, isOnScreen: boolean) {
   const { community } = useServices();
   const queryClient = useQueryClient();
   const options = feedQuery(community, scope);
-  const { data: saved } = useQuery({ ...sightingsQuery(community, scope), subscribed: isOnScreen });
+  const { data: saved } = useQuery(sightingsQuery(community, scope));
   const { data, isError, isFetching, hasNextPage, fetchNextPage, refetch } = useInfiniteQuery({ ...options, subscribed: isOnScreen });
 
   useEffect(() => {
