@@ -45,7 +45,7 @@ export function OutboxJob() {
   useEffect(() => {
     runInBackground(async () => {
       await recoverHiding(await read(errandsTable));
-      if (await recoverDraft(photos, await read(ownPostsTable), system.newId())) router.navigate('/posts/new');
+      if (await recoverDraft(photos, () => read(ownPostsTable), system.newId())) router.navigate('/posts/new');
     }).catch(console.warn);
   }, [photos, read, system]);
 

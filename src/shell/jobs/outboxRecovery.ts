@@ -4,16 +4,19 @@ import { clearDraft, updateDraft, useDraft } from '@/shared/state/draft';
 import { hidePost, useModeration } from '@/shared/state/moderation';
 
 /** Finishes what a killed app left half done. Resolves to whether a photo came back from the camera. */
-export async function recoverDraft(photos: Photos, ownPosts: OwnPost[], spareId: string): Promise<boolean> {
-  const wasQueued = ownPosts.some(({ id }) => id === useDraft.getState().photoId);
+export async function recoverDraft(photos: Photos, readOwnPosts: () => Promise<OwnPost[]>, spareId: string): Promise<boolean> {
+  const draftPhoto = () => useDraft.getState().photoId;
+  const wasQueued = (await readOwnPosts()).some(({ id }) => id === draftPhoto());
   if (wasQueued) await clearDraft();
 
+  // Listed before the slow step, so that a photo which the user picks meanwhile is not among them.
+  const leftOver = await photos.list();
   const cameBack = (await photos.recover(spareId)) === 'kept';
   if (cameBack) await updateDraft({ photoId: spareId });
 
-  const kept = await photos.list();
-  const needed = [useDraft.getState().photoId, ...unsentOf(ownPosts).map(({ id }) => id)];
-  await Promise.all(kept.filter((id) => !needed.includes(id)).map((id) => photos.remove(id)));
+  // The screens are running, so a photo may be passing from the draft to a post, or back.
+  const needed = [draftPhoto(), ...unsentOf(await readOwnPosts()).map(({ id }) => id), draftPhoto()];
+  await Promise.all(leftOver.filter((id) => !needed.includes(id)).map((id) => photos.remove(id)));
   return cameBack;
 }
 

@@ -166,6 +166,21 @@ it('does not offer a draft again when the app was killed right after queueing it
   expect(screen.getByLabelText('Caption')).toHaveDisplayValue('');
 });
 
+it('keeps the photo of a draft that is posted while start-up is still looking for stray ones', async () => {
+  await openForm();
+  await fillForm();
+  const kept = await app.photos.list();
+  let finishListing;
+  jest.spyOn(app.photos, 'list').mockReturnValueOnce(new Promise((resolve) => (finishListing = resolve)));
+  await app.restart('/posts/new');
+  await act(async () => app.system.setOnline(false));
+  await postAndWait('Pending');
+
+  await act(async () => finishListing(kept));
+  await act(async () => app.system.setOnline(true));
+  expect(await screen.findByText('Sent')).toBeOnTheScreen();
+});
+
 it('keeps the form when the post cannot be saved', async () => {
   await openForm();
   await fillForm();
